@@ -1,0 +1,54 @@
+import { existsSync } from 'node:fs';
+import { userInfo } from 'node:os';
+import { createConnectionError } from '@wirehand/server/platform/database/connection';
+import pg from 'pg';
+
+const ENV_FILE = new URL('../../../.env', import.meta.url);
+
+/** Returns `DATABASE_URL` from the environment or `.env`, or the development default. */
+export function getDevDatabaseUrl(): string {
+  if (existsSync(ENV_FILE)) process.loadEnvFile(ENV_FILE);
+  // pg takes the default role from $USER, which containers often leave unset.
+  process.env.PGUSER ??= userInfo().username;
+  return process.env.DATABASE_URL ?? 'postgres://localhost/wirehand_dev';
+}
+
+export function replaceDatabaseName(databaseUrl: string, databaseName: string): string {
+  const url = new URL(databaseUrl);
+  url.pathname = `/${databaseName}`;
+  return url.href;
+}
+
+function getQuotedName(databaseUrl: string): string {
+  return pg.escapeIdentifier(decodeURIComponent(new URL(databaseUrl).pathname.slice(1)));
+}
+
+async function runMaintenanceStatement(databaseUrl: string, statement: string): Promise<void> {
+  const client = new pg.Client({
+    connectionString: replaceDatabaseName(databaseUrl, 'postgres'),
+    connectionTimeoutMillis: 10_000,
+  });
+  await client.connect().catch((error: unknown) => {
+    throw createConnectionError(databaseUrl, error);
+  });
+  try {
+    await client.query(statement);
+  } finally {
+    await client.end();
+  }
+}
+
+export function createDatabase(databaseUrl: string, templateUrl?: string): Promise<void> {
+  const templateClause = templateUrl ? ` TEMPLATE ${getQuotedName(templateUrl)}` : '';
+  return runMaintenanceStatement(
+    databaseUrl,
+    `CREATE DATABASE ${getQuotedName(databaseUrl)}${templateClause}`,
+  );
+}
+
+export function dropDatabase(databaseUrl: string): Promise<void> {
+  return runMaintenanceStatement(
+    databaseUrl,
+    `DROP DATABASE IF EXISTS ${getQuotedName(databaseUrl)} WITH (FORCE)`,
+  );
+}

@@ -1,0 +1,18 @@
+import { createTransport } from 'nodemailer';
+import type { Mail, Mailer } from '../ports/mailer.ts';
+
+const SMTP_TIMEOUT_MS = 8000;
+
+export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
+  const transport = createTransport({
+    url: smtpUrl,
+    connectionTimeout: SMTP_TIMEOUT_MS,
+    greetingTimeout: SMTP_TIMEOUT_MS,
+    socketTimeout: SMTP_TIMEOUT_MS,
+  });
+  return {
+    async sendMail(mail: Mail): Promise<void> {
+      await transport.sendMail({ ...mail, from });
+    },
+  };
+}

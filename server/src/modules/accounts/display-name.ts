@@ -1,0 +1,11 @@
+import type { User } from './user.entity.ts';
+
+/** The name that other users see. An admin's email address is never shown to shops. */
+export function getDisplayName({
+  role,
+  name,
+  email,
+}: Pick<User, 'role' | 'name' | 'email'>): string {
+  if (role === 'admin') return name ? `${name} (Wirehand)` : 'Wirehand admin';
+  return name ?? email ?? 'Former member';
+}

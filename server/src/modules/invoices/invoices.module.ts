@@ -1,0 +1,6 @@
+import { Module } from '@nestjs/common';
+
+export const invoiceEntities = [];
+
+@Module({})
+export class InvoicesModule {}

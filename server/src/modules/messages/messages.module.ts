@@ -1,0 +1,6 @@
+import { Module } from '@nestjs/common';
+
+export const messageEntities = [];
+
+@Module({})
+export class MessagesModule {}

@@ -1,0 +1,6 @@
+import { Module } from '@nestjs/common';
+
+export const payrollEntities = [];
+
+@Module({})
+export class PayrollModule {}

@@ -1,0 +1,45 @@
+import { Inject, Injectable, Logger, type OnModuleDestroy } from '@nestjs/common';
+import { run, type Runner, Logger as WorkerLogger } from 'graphile-worker';
+import { type MailJobPayload, MailQueue, SEND_MAIL_TASK } from './mail/mail-queue.ts';
+import { SETTINGS, type Settings } from './settings.ts';
+import { SweepRunner } from './sweeps/sweep-runner.ts';
+
+const SWEEP_CRONTAB = '* * * * * run_sweeps ?max=1';
+
+const logger = new Logger('BackgroundWorker');
+
+export const workerLogger = new WorkerLogger(() => (level: string, message: string): void => {
+  if (level === 'error') logger.error(message);
+  else if (level === 'warning') logger.warn(message);
+});
+
+/** Delivers queued mail and runs the sweeps once a minute. */
+@Injectable()
+export class BackgroundWorker implements OnModuleDestroy {
+  private runner: Runner | null = null;
+
+  constructor(
+    @Inject(SETTINGS) private readonly settings: Settings,
+    private readonly mailQueue: MailQueue,
+    private readonly sweepRunner: SweepRunner,
+  ) {}
+
+  async start({ shouldScheduleSweeps }: { shouldScheduleSweeps: boolean }): Promise<void> {
+    this.runner = await run({
+      connectionString: this.settings.DATABASE_URL,
+      maxPoolSize: 3,
+      concurrency: 2,
+      noHandleSignals: true,
+      logger: workerLogger,
+      ...(shouldScheduleSweeps ? { crontab: SWEEP_CRONTAB } : { parsedCronItems: [] }),
+      taskList: {
+        run_sweeps: () => this.sweepRunner.runSweeps(),
+        [SEND_MAIL_TASK]: (payload) => this.mailQueue.deliverMail(payload as MailJobPayload),
+      },
+    });
+  }
+
+  async onModuleDestroy(): Promise<void> {
+    await this.runner?.stop();
+  }
+}

@@ -1,0 +1,19 @@
+/** Converts `{ alias: 'sql expression' }` into the argument of `QueryBuilder.select`. */
+export function toSelection<Row>(expressions: Record<keyof Row, string>): string[] {
+  return Object.entries<string>(expressions).map(
+    ([alias, expression]) => `${expression} AS "${alias}"`,
+  );
+}
+
+/** Builds an `ILIKE` pattern that matches `text` literally, anywhere in the value. */
+export function toContainsPattern(text: string): string {
+  return `%${text.replace(/[\\%_]/g, '\\$&')}%`;
+}
+
+/** The `lock` find option for lock, check, write. Unlike FOR UPDATE, it lets child rows be inserted. */
+export const ROW_LOCK = { mode: 'for_no_key_update' } as const;
+
+/** Selects properties of the entity at `alias` under their own names. */
+export function selectColumns(alias: string, propertyNames: readonly string[]): string[] {
+  return propertyNames.map((name) => `${alias}.${name} AS "${name}"`);
+}

@@ -1,0 +1,22 @@
+import type { Provider } from '@nestjs/common';
+import type { Geocoder } from '@wirehand/core';
+import { Clock } from './clock.ts';
+import { Mailer } from './mailer.ts';
+
+/** The injection token of the `Geocoder`. */
+export const GEOCODER = Symbol('Geocoder');
+
+/** The external dependencies that an entry point passes to `createServer`. */
+export interface ServerAdapters {
+  clock: Clock;
+  mailer: Mailer;
+  geocoder: Geocoder;
+}
+
+export function createAdapterProviders(adapters: ServerAdapters): Provider[] {
+  return [
+    { provide: Clock, useValue: adapters.clock },
+    { provide: Mailer, useValue: adapters.mailer },
+    { provide: GEOCODER, useValue: adapters.geocoder },
+  ];
+}
