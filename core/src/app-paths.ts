@@ -23,5 +23,9 @@ export const appPaths = {
   trainees: '/trainees',
   trainee: (traineeId: string): string => `/trainees/${traineeId}`,
   payroll: '/payroll',
+  payrollWeek: (weekStart: string): string => `/payroll?weekStart=${weekStart}`,
   deletionRequest: (userId: string): string => `/deletion-requests/${userId}`,
 };
+
+/** Pages that the server renders for anyone, outside the app. */
+export const publicPaths = { help: '/help', privacy: '/privacy', deletion: '/delete-account' };

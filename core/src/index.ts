@@ -32,6 +32,7 @@ export * from './rules/attendance.ts';
 export * from './rules/availability.ts';
 export * from './rules/card-hours.ts';
 export * from './rules/certificates.ts';
+export * from './rules/deletion.ts';
 export * from './rules/geofence.ts';
 export * from './rules/intervals.ts';
 export * from './rules/jobs.ts';

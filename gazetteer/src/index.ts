@@ -1,1 +1,3 @@
-export {};
+export { Gazetteer } from './gazetteer.ts';
+export { describeSkippedRows, loadAddressPoints } from './load-address-points.ts';
+export { AddressFileError } from './read-address-file.ts';

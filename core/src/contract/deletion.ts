@@ -3,8 +3,6 @@ import { emptySchema, timestampSchema } from './common.ts';
 import { idField } from './fields.ts';
 import type { Route } from './route.ts';
 
-export const DELETION_DEADLINE_DAYS = 30;
-
 const requesterSchema = z.object({ userId: idField });
 
 const deletionRequestSchema = z.object({
@@ -12,7 +10,6 @@ const deletionRequestSchema = z.object({
   contractorName: z.string().nullable(),
   coversShop: z.boolean(),
   requestedAt: timestampSchema,
-  remainingDays: z.int(),
   /** What must be settled first, each with the screen where that is done. */
   blockers: z.array(z.object({ label: z.string(), link: z.string() })),
   uninvoicedCardCount: z.int(),

@@ -4,7 +4,7 @@ import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
 import { z } from 'zod';
 import { getWeekday } from '../calendar.ts';
 import { formatCount, formatMoney } from '../format.ts';
-import { MAX_PAGE_SIZE } from '../limits.ts';
+import { DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE } from '../limits.ts';
 
 export const idField = z.uuid('This ID is not valid.').toLowerCase();
 
@@ -94,5 +94,5 @@ export const pageFields = {
     .int()
     .min(1)
     .max(MAX_PAGE_SIZE, `A page holds at most ${MAX_PAGE_SIZE} rows.`)
-    .default(30),
+    .default(DEFAULT_PAGE_SIZE),
 };

@@ -21,6 +21,9 @@ import {
 export const JOB_NOTICE_HOURS = 24;
 const MAX_JOB_DAYS = 366;
 
+export const POSTING_BLOCKED_MESSAGE =
+  'Posting is paused until an overdue invoice is paid. You can still save a draft.';
+
 type JobErrors = Partial<Record<keyof JobFields, string>>;
 
 export interface JobRuleContext {

@@ -9,7 +9,7 @@ export interface Punch {
 }
 
 const TIE_ORDER: PunchKind[] = ['break_end', 'out', 'in', 'break_start'];
-const REPEAT_WINDOW_MS = 2 * millisecondsInMinute;
+export const REPEAT_WINDOW_MS = 2 * millisecondsInMinute;
 const SAME_DAY_GAP_MS = 2 * millisecondsInHour;
 /** Past this gap, a punch starts its own day instead of joining a stint that was never closed. */
 const OPEN_STINT_GAP_MS = 48 * millisecondsInHour;
@@ -26,7 +26,7 @@ function sortPunches<Item extends Punch>(punches: readonly Item[]): Item[] {
 }
 
 /** Whether two punches are one action recorded twice. */
-export function isRepeatedPunch(first: Punch, second: Punch): boolean {
+function isRepeatedPunch(first: Punch, second: Punch): boolean {
   return first.kind === second.kind && Math.abs(getGapMs(first, second)) <= REPEAT_WINDOW_MS;
 }
 

@@ -38,8 +38,10 @@ export function measureWorkedTime({ stints, breaks }: WorkPeriods): WorkedTime {
   };
 }
 
-export interface DayTally extends WorkedTime, PunchSequence {
+export interface DayTally<Item extends Punch = Punch> extends WorkedTime, PunchSequence {
   workDate: string;
+  /** The day's punches in order, repeats included. */
+  punches: Item[];
   state: 'on_clock' | 'complete' | 'broken';
   /** The instant at which an `on_clock` day becomes `broken`. */
   deadline: string;
@@ -55,7 +57,10 @@ function getDeadline(punches: Punch[]): string {
 }
 
 /** Tallies one assignment's punches per work date, in date order. Only `complete` days have minutes. */
-export function tallyPunches(punches: readonly Punch[], now: string): DayTally[] {
+export function tallyPunches<Item extends Punch>(
+  punches: readonly Item[],
+  now: string,
+): DayTally<Item>[] {
   const days = [...groupPunchesByWorkDate(punches)];
   const lastClockInIndex = days.findLastIndex(([, dayPunches]) =>
     dayPunches.some(({ kind }) => kind === 'in'),
@@ -68,6 +73,7 @@ export function tallyPunches(punches: readonly Punch[], now: string): DayTally[]
     const unfinishedState = isOverdue ? 'broken' : 'on_clock';
     return {
       workDate,
+      punches: dayPunches,
       state: sequence.problem ? unfinishedState : 'complete',
       deadline,
       ...sequence,

@@ -1,13 +1,11 @@
-import { existsSync } from 'node:fs';
 import { userInfo } from 'node:os';
+import { loadEnvironment } from '@wirehand/server/app/run-entry-point';
 import { createConnectionError } from '@wirehand/server/platform/database/connection';
 import pg from 'pg';
 
-const ENV_FILE = new URL('../../../.env', import.meta.url);
-
 /** Returns `DATABASE_URL` from the environment or `.env`, or the development default. */
 export function getDevDatabaseUrl(): string {
-  if (existsSync(ENV_FILE)) process.loadEnvFile(ENV_FILE);
+  loadEnvironment();
   // pg takes the default role from $USER, which containers often leave unset.
   process.env.PGUSER ??= userInfo().username;
   return process.env.DATABASE_URL ?? 'postgres://localhost/wirehand_dev';

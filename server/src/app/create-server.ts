@@ -4,6 +4,7 @@ import { NestFactory } from '@nestjs/core';
 import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
 import { WsAdapter } from '@nestjs/platform-ws';
 import { MAX_JSON_BODY_BYTES, MAX_UPLOAD_BYTES } from '@wirehand/core';
+import { LogController } from 'fastify';
 import { pino } from 'pino';
 import { BackgroundWorker } from '../platform/background-worker.ts';
 import { createNestLogger } from '../platform/logging.ts';
@@ -12,6 +13,8 @@ import type { Settings } from '../platform/settings.ts';
 import type { ServerAdapters } from '../ports/server-adapters.ts';
 import { AppModule } from './app.module.ts';
 import { openDatabase } from './open-database.ts';
+import { servePublicPages } from './public-pages.ts';
+import { addSecurityHeaders } from './security-headers.ts';
 
 interface ServerOptions {
   /** When false, the caller runs `SweepRunner.runSweeps` itself. */
@@ -28,7 +31,7 @@ export async function createServer(
   const dataSource = await openDatabase(settings);
   const httpAdapter = new FastifyAdapter({
     loggerInstance: logger,
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: settings.LOG_LEVEL !== 'debug' }),
     bodyLimit: MAX_JSON_BODY_BYTES,
     trustProxy: settings.TRUSTED_PROXIES ?? false,
   });
@@ -45,6 +48,8 @@ export async function createServer(
   });
   app.useWebSocketAdapter(new WsAdapter(app));
   await app.register(multipart, { limits: { fileSize: MAX_UPLOAD_BYTES, files: 1 } });
+  await addSecurityHeaders(app, settings);
+  servePublicPages(app);
   await app.get(BackgroundWorker).start({ shouldScheduleSweeps });
   return app;
 }

@@ -18,7 +18,7 @@ export const settingsSchema = z.object({
   TRUSTED_PROXIES: z.string().optional(),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(4).default(10),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
-  MAP_TILE_URL: z.string().includes('{z}', 'expected a template with {z}, {x} and {y}').optional(),
+  MAP_TILE_URL: z.url('expected a URL template with {z}, {x} and {y}').includes('{z}').optional(),
   MAP_TILE_ATTRIBUTION: z.string().default(''),
 });
 export type Settings = z.output<typeof settingsSchema>;

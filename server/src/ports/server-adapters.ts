@@ -1,5 +1,6 @@
 import type { Provider } from '@nestjs/common';
 import type { Geocoder } from '@wirehand/core';
+import { CardProcessor } from './card-processor.ts';
 import { Clock } from './clock.ts';
 import { Mailer } from './mailer.ts';
 
@@ -11,6 +12,7 @@ export interface ServerAdapters {
   clock: Clock;
   mailer: Mailer;
   geocoder: Geocoder;
+  cardProcessor: CardProcessor;
 }
 
 export function createAdapterProviders(adapters: ServerAdapters): Provider[] {
@@ -18,5 +20,6 @@ export function createAdapterProviders(adapters: ServerAdapters): Provider[] {
     { provide: Clock, useValue: adapters.clock },
     { provide: Mailer, useValue: adapters.mailer },
     { provide: GEOCODER, useValue: adapters.geocoder },
+    { provide: CardProcessor, useValue: adapters.cardProcessor },
   ];
 }

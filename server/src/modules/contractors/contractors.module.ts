@@ -25,5 +25,6 @@ export const contractorEntities = [Signature];
     ReviewService,
     ShopProfileService,
   ],
+  exports: [ContractorWriter],
 })
 export class ContractorsModule {}

@@ -1,11 +1,21 @@
-import { ASSIGNMENT_STATUSES, type AssignmentStatus } from '@wirehand/core';
+import {
+  ASSIGNMENT_STATUSES,
+  type AssignmentStatus,
+  LIVE_ASSIGNMENT_STATUSES,
+} from '@wirehand/core';
 import { Column, Entity, Index, PrimaryGeneratedColumn } from 'typeorm';
-import { EnumColumn, InstantColumn, ReferenceColumn } from '../../platform/database/columns.ts';
+import {
+  EnumColumn,
+  InstantColumn,
+  ReferenceColumn,
+  toSqlList,
+} from '../../platform/database/columns.ts';
+import { RecordLoader } from '../../platform/database/records.ts';
 import { Contractor } from '../accounts/contractor.entity.ts';
 import { Trainee } from '../trainees/trainee.entity.ts';
 import { Job } from './job.entity.ts';
 
-const IS_LIVE = `status IN ('offered', 'accepted', 'active')`;
+const IS_LIVE = `status IN ${toSqlList(LIVE_ASSIGNMENT_STATUSES)}`;
 
 @Entity('assignments')
 @Index('assignments_by_job', ['jobId'])
@@ -13,6 +23,8 @@ const IS_LIVE = `status IN ('offered', 'accepted', 'active')`;
 @Index('assignments_live_by_trainee', ['traineeId', 'jobId'], { unique: true, where: IS_LIVE })
 @Index('assignments_live_by_contractor', ['contractorId'], { where: IS_LIVE })
 @Index('assignments_open_offers', ['offeredAt'], { where: `status = 'offered'` })
+@Index('assignments_by_no_show_check', ['noShowCheckAt'], { where: 'no_show_check_at IS NOT NULL' })
+@Index('assignments_by_open_day', ['openDayDeadline'], { where: 'open_day_deadline IS NOT NULL' })
 export class Assignment {
   @PrimaryGeneratedColumn('uuid') id!: string;
   @ReferenceColumn(() => Job) jobId!: string;
@@ -24,4 +36,14 @@ export class Assignment {
   @InstantColumn({ nullable: true }) acceptedAt!: Date | null;
   @InstantColumn({ nullable: true }) endedAt!: Date | null;
   @Column('text', { nullable: true }) endReason!: string | null;
+  /** One hour into the next scheduled shift. */
+  @InstantColumn({ nullable: true }) noShowCheckAt!: Date | null;
+
+  // Written by the timecards module from the assignment's punches.
+  @InstantColumn({ nullable: true }) onClockSince!: Date | null;
+  @Column('date', { nullable: true }) lastWorkDate!: string | null;
+  /** When the unfinished work day becomes a disputed timecard. */
+  @InstantColumn({ nullable: true }) openDayDeadline!: Date | null;
 }
+
+export const assignmentRecords = new RecordLoader(Assignment, 'assignment');

@@ -1,11 +1,29 @@
-import { JOB_STATUSES, type JobStatus } from '@wirehand/core';
+import { JOB_STATUSES, type JobStatus, LIVE_JOB_STATUSES } from '@wirehand/core';
 import { Check, Column, Entity, Index, PrimaryColumn } from 'typeorm';
-import { EnumColumn, InstantColumn, ReferenceColumn } from '../../platform/database/columns.ts';
+import {
+  EnumColumn,
+  InstantColumn,
+  ReferenceColumn,
+  toSqlList,
+} from '../../platform/database/columns.ts';
+import { RecordLoader } from '../../platform/database/records.ts';
 import { Contractor } from '../accounts/contractor.entity.ts';
 import { User } from '../accounts/user.entity.ts';
 
+export const LIVE_JOB_STATUSES_SQL = toSqlList(LIVE_JOB_STATUSES);
+const IS_LIVE = `status IN ${LIVE_JOB_STATUSES_SQL}`;
+
 @Entity('jobs')
-@Index('jobs_by_contractor', ['contractorId', 'status', 'startDate'])
+@Index('jobs_by_contractor', ['contractorId', 'createdAt', 'id'])
+@Index('jobs_unclosed_by_contractor', ['contractorId', 'createdAt', 'id'], {
+  where: `status = 'draft' OR ${IS_LIVE}`,
+})
+@Index('jobs_by_creation', ['createdAt', 'id'])
+@Index('jobs_live_by_end', ['endDate'], { where: IS_LIVE })
+@Index('jobs_needing_trainees', ['startDate', 'id'], {
+  where: `${IS_LIVE} AND filled_seat_count < trainees_needed`,
+})
+@Check('jobs_not_overfilled', 'filled_seat_count <= trainees_needed')
 @Check('jobs_date_order', 'end_date >= start_date')
 @Check('jobs_time_order', 'daily_end > daily_start')
 @Check(
@@ -33,6 +51,9 @@ export class Job {
   @Column('smallint', { array: true }) workDays!: number[];
 
   @Column('integer') traineesNeeded!: number;
+  @Column('integer', { default: 0 }) filledSeatCount!: number;
+  /** True for a `cancelled` job that reached its end with no work done. */
+  @Column('boolean', { default: false }) isUnfilled!: boolean;
   @Column('integer', { nullable: true }) rateCents!: number | null;
   @Column('text', { default: '' }) details!: string;
   @Column('text', { default: '' }) ppe!: string;
@@ -49,3 +70,8 @@ type RequiredOncePosted =
 
 /** Any job past `draft`, as guaranteed by the `jobs_only_drafts_incomplete` constraint. */
 export type PostedJob = Job & { [Key in RequiredOncePosted]: NonNullable<Job[Key]> };
+
+export const jobRecords = new RecordLoader(Job, 'job');
+
+/** For callers that reach a job through an assignment, or exclude drafts in `where`. */
+export const postedJobRecords = jobRecords as RecordLoader<PostedJob>;

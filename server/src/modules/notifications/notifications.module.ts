@@ -11,6 +11,6 @@ export const notificationEntities = [AdminAlert, Notification];
 @Module({
   controllers: [NotificationsController],
   providers: [AdminAlertsService, InboxService, Notifier],
-  exports: [Notifier],
+  exports: [AdminAlertsService, Notifier],
 })
 export class NotificationsModule {}

@@ -14,6 +14,6 @@ export const traineeEntities = [TimeOff, TraineeDocument, Trainee];
 @Module({
   controllers: [TraineeDocumentsController, TraineesController],
   providers: [TraineeAuthenticator, TraineeDocumentsService, TraineeReader, TraineesService],
-  exports: [TraineeAuthenticator],
+  exports: [TraineeAuthenticator, TraineeDocumentsService],
 })
 export class TraineesModule {}

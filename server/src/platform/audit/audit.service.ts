@@ -66,3 +66,10 @@ export interface RecordChange<Row> extends Pick<AuditedChange, 'action' | 'summa
   actor: Actor;
   values: Partial<Row>;
 }
+
+export function toAuditSubject(record: {
+  id: string;
+  contractorId: string;
+}): Pick<AuditedChange, 'subjectId' | 'contractorId'> {
+  return { subjectId: record.id, contractorId: record.contractorId };
+}

@@ -1,3 +1,5 @@
+import type { ObjectLiteral, SelectQueryBuilder } from 'typeorm';
+
 /** Converts `{ alias: 'sql expression' }` into the argument of `QueryBuilder.select`. */
 export function toSelection<Row>(expressions: Record<keyof Row, string>): string[] {
   return Object.entries<string>(expressions).map(
@@ -16,4 +18,17 @@ export const ROW_LOCK = { mode: 'for_no_key_update' } as const;
 /** Selects properties of the entity at `alias` under their own names. */
 export function selectColumns(alias: string, propertyNames: readonly string[]): string[] {
   return propertyNames.map((name) => `${alias}.${name} AS "${name}"`);
+}
+
+/** Counts the rows of `builder`, stopping at `maxCount` so that the cost is bounded. */
+export async function countUpTo(
+  builder: SelectQueryBuilder<ObjectLiteral>,
+  maxCount: number,
+): Promise<number> {
+  const [sql, parameters] = builder.select('1').limit(maxCount).getQueryAndParameters();
+  const [row] = await builder.dataSource.query<[{ count: number }]>(
+    `SELECT count(*) FROM (${sql}) AS bounded`,
+    parameters,
+  );
+  return row.count;
 }

@@ -14,16 +14,14 @@ export class DownloadInterceptor implements NestInterceptor<FileContent, Streama
     _context: ExecutionContext,
     next: CallHandler<FileContent>,
   ): Observable<StreamableFile> {
-    return next
-      .handle()
-      .pipe(
-        map(
-          (file) =>
-            new StreamableFile(file.content, {
-              type: file.contentType,
-              disposition: createContentDisposition(file.name),
-            }),
-        ),
-      );
+    return next.handle().pipe(
+      map(
+        (file) =>
+          new StreamableFile(file.content, {
+            type: file.contentType,
+            disposition: createContentDisposition(file.name),
+          }),
+      ),
+    );
   }
 }

@@ -3,6 +3,7 @@ import { DiscoveryService, MetadataScanner, Reflector } from '@nestjs/core';
 import { DataSource } from 'typeorm';
 import { Clock } from '../../ports/clock.ts';
 import { runWithAdvisoryLock } from '../database/advisory-lock.ts';
+import { processEach } from './process-each.ts';
 import { SWEEP_METADATA, SWEEP_STAGES, type SweepStage } from './sweep.ts';
 
 type SweepMethod = (now: Date) => Promise<void>;
@@ -25,19 +26,10 @@ export class SweepRunner {
 
   /** Runs every sweep, on one instance at a time. A failing sweep does not stop the others. */
   async runSweeps(): Promise<void> {
-    const errors: Error[] = [];
-    await runWithAdvisoryLock(this.dataSource, 'sweeps', async () => {
+    await runWithAdvisoryLock(this.dataSource, 'sweeps', () => {
       const now = this.clock.now();
-      for (const sweep of this.listSweeps()) {
-        try {
-          await sweep.run(now);
-        } catch (cause) {
-          errors.push(new Error(`Sweep ${sweep.name} failed: ${String(cause)}`, { cause }));
-        }
-      }
+      return processEach(this.listSweeps(), (sweep) => sweep.run(now));
     });
-    if (errors.length > 0)
-      throw new AggregateError(errors, errors.map((error) => error.message).join('; '));
   }
 
   /** Returns the methods marked with `@Sweep`, in stage order. */

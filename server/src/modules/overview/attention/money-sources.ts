@@ -1,0 +1,99 @@
+import {
+  appPaths,
+  type AttentionItem,
+  formatInvoiceNumber,
+  formatMoney,
+  formatWeek,
+  getWeekStart,
+  type InvoiceSummary,
+  toSiteDate,
+} from '@wirehand/core';
+import { subHours } from 'date-fns/subHours';
+import { type EntityManager, In, IsNull, LessThan, LessThanOrEqual, Not } from 'typeorm';
+import { toSelection } from '../../../platform/database/query-helpers.ts';
+import { ATTEMPT_TIMEOUT_HOURS, PAYMENT_TERM_DAYS } from '../../invoices/billing-terms.ts';
+import { selectInvoiceSummaries } from '../../invoices/invoice-reader.ts';
+import { PaymentAttempt } from '../../invoices/payment-attempt.entity.ts';
+import { Payout } from '../../payroll/payout.entity.ts';
+import { DECIDED_STATUSES, Timecard } from '../../timecards/timecard.entity.ts';
+import { type AttentionSource, MAX_ITEMS_PER_SOURCE } from './attention-source.ts';
+
+function toInvoiceItem(invoice: InvoiceSummary, heading: string): AttentionItem {
+  return {
+    topic: 'money',
+    title: `${heading}: ${formatInvoiceNumber(invoice.number)}`,
+    detail: `${invoice.billToName}, ${formatMoney(invoice.totalCents)}`,
+    link: appPaths.invoice(invoice.id),
+  };
+}
+
+async function listOverdueInvoices(manager: EntityManager, now: Date): Promise<AttentionItem[]> {
+  const invoices = await selectInvoiceSummaries(manager.dataSource)
+    .where({
+      status: Not('paid'),
+      issuedAt: LessThanOrEqual(subHours(now, PAYMENT_TERM_DAYS * 24)),
+    })
+    .orderBy('invoice.issuedAt')
+    .limit(MAX_ITEMS_PER_SOURCE)
+    .getRawMany<InvoiceSummary>();
+  return invoices.map((invoice) => toInvoiceItem(invoice, 'Overdue invoice'));
+}
+
+async function listUnsettledPayments(manager: EntityManager, now: Date): Promise<AttentionItem[]> {
+  const invoices = await selectInvoiceSummaries(manager.dataSource)
+    .innerJoin(
+      PaymentAttempt,
+      'attempt',
+      `attempt.invoiceId = invoice.id AND attempt.status = 'open'`,
+    )
+    .where('attempt.startedAt <= :startedBefore', {
+      startedBefore: subHours(now, ATTEMPT_TIMEOUT_HOURS),
+    })
+    .orderBy('attempt.startedAt')
+    .limit(MAX_ITEMS_PER_SOURCE)
+    .getRawMany<InvoiceSummary>();
+  return invoices.map((invoice) => toInvoiceItem(invoice, 'Payment result unknown'));
+}
+
+async function listUnpaidWeeks(manager: EntityManager, now: Date): Promise<AttentionItem[]> {
+  const oldestUnbatchedCard = await manager.findOne(Timecard, {
+    where: {
+      status: In(DECIDED_STATUSES),
+      isInPayroll: false,
+      workDate: LessThan(getWeekStart(toSiteDate(now))),
+    },
+    order: { workDate: 'ASC' },
+  });
+  const unpaidWeeks = await manager
+    .createQueryBuilder(Payout, 'payout')
+    .select(toSelection({ weekStart: 'payout.weekStart', grossCents: 'sum(payout.grossCents)' }))
+    .where({ paidAt: IsNull() })
+    .groupBy('payout.weekStart')
+    .orderBy('payout.weekStart')
+    .limit(MAX_ITEMS_PER_SOURCE)
+    .getRawMany<Pick<Payout, 'weekStart' | 'grossCents'>>();
+
+  const detailsByWeek = new Map(
+    unpaidWeeks.map((week) => [
+      week.weekStart,
+      `${formatMoney(week.grossCents)} in payouts isn't marked as paid.`,
+    ]),
+  );
+  if (oldestUnbatchedCard)
+    detailsByWeek.set(
+      getWeekStart(oldestUnbatchedCard.workDate),
+      'Decided hours are waiting for a batch.',
+    );
+  return [...detailsByWeek].map(([weekStart, detail]) => ({
+    topic: 'money',
+    title: `Payroll for ${formatWeek(weekStart)}`,
+    detail,
+    link: appPaths.payrollWeek(weekStart),
+  }));
+}
+
+export const MONEY_SOURCES: AttentionSource[] = [
+  listUnpaidWeeks,
+  listUnsettledPayments,
+  listOverdueInvoices,
+];
