@@ -70,3 +70,11 @@ export function formatInvoiceNumber(invoiceNumber: number): string {
 export function getShopName(shop: { legalName: string | null }): string {
   return shop.legalName ?? 'New shop';
 }
+
+export function formatDistance(meters: number): string {
+  return meters < 1000 ? `${Math.round(meters)} m` : `${(meters / 1000).toFixed(1)} km`;
+}
+
+export function formatTimeRange(startTime: string, endTime: string): string {
+  return `${formatTime(startTime)} – ${formatTime(endTime)}`;
+}

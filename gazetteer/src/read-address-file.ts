@@ -27,21 +27,19 @@ function normalizeHeader(header: string[]): string[] {
 
 async function* readCsvRows(filePath: string): AsyncGenerator<SourceRow> {
   const file = await open(filePath);
-  const parser = file
-    .createReadStream()
-    .pipe(
-      parse({
-        bom: true,
-        columns: normalizeHeader,
-        info: true,
-        trim: true,
-        relax_quotes: true,
-        relax_column_count: true,
-        skip_empty_lines: true,
-        skip_records_with_empty_values: true,
-        record_delimiter: ['\r\n', '\n', '\r'],
-      }),
-    );
+  const parser = file.createReadStream().pipe(
+    parse({
+      bom: true,
+      columns: normalizeHeader,
+      info: true,
+      trim: true,
+      relax_quotes: true,
+      relax_column_count: true,
+      skip_empty_lines: true,
+      skip_records_with_empty_values: true,
+      record_delimiter: ['\r\n', '\n', '\r'],
+    }),
+  );
   try {
     for await (const { record, info } of parser as AsyncIterable<{
       record: SourceRow['cells'];

@@ -10,7 +10,7 @@ export const offerAnswerSchema = z.object({
 });
 
 const candidateSchema = z.object({
-  traineeId: z.uuid(),
+  id: z.uuid(),
   name: z.string(),
   hourlyPayRateCents: z.int(),
   isRequested: z.boolean(),

@@ -93,7 +93,6 @@ const timecardDetailSchema = timecardSummarySchema.extend({
   exactMinutes: z.int(),
   breakMinutes: z.int(),
   rateCents: z.int(),
-  autoApproveAt: timestampSchema.nullable(),
   canDispute: z.boolean(),
   disputeReason: z.string().nullable(),
   resolution: z

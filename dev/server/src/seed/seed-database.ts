@@ -130,6 +130,7 @@ async function addCurrentWork(
     trainees: [],
     emptySeatCount: 2,
   });
+  for (const api of [adminApi, missionApi, baylineApi]) await api.call('markNotificationsRead', {});
   await disputeOldestCard(missionApi);
   environment.processor.nextFault = 'decline';
   await payOpenInvoices(baylineApi);

@@ -84,7 +84,7 @@ export class MatchingReader {
     );
     return mapPage(page, ({ id, certificatesValidThrough, ...row }) => ({
       ...row,
-      traineeId: id,
+      id,
       ...assessTrainee({ id, certificatesValidThrough }),
     }));
   }

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { formatTraineeName, type TimecardDetail, toSiteTimestamp } from '@wirehand/core';
+import { formatTraineeName, type TimecardDetail } from '@wirehand/core';
 import { DataSource } from 'typeorm';
 import { getTenantScope, type UserCaller } from '../../platform/access/caller.ts';
 import { AuditService } from '../../platform/audit/audit.service.ts';
@@ -40,8 +40,7 @@ export class TimecardDetailReader {
       exactMinutes: card.exactMinutes,
       breakMinutes: card.breakMinutes,
       rateCents: card.rateCents,
-      autoApproveAt:
-        summary.minutesUntilAutoApproval === null ? null : toSiteTimestamp(card.autoApproveAt),
+
       canDispute: canDispute(card, caller.role),
       disputeReason: card.disputeReason,
       resolution:

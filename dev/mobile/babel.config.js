@@ -1,0 +1,1 @@
+module.exports = require('@wirehand/mobile/babel.config');

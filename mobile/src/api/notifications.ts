@@ -1,0 +1,5 @@
+import { createActionHook, createPagesHook } from './hook-factories';
+
+export const useNotifications = createPagesHook('listNotifications');
+
+export const useMarkNotificationsRead = createActionHook('markNotificationsRead');

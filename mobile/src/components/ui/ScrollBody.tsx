@@ -1,0 +1,29 @@
+import { useQueryClient } from '@tanstack/react-query';
+import type { ReactElement, ReactNode } from 'react';
+import { Platform, RefreshControl, ScrollView, type ScrollViewProps } from 'react-native';
+import { useBottomInset } from '../../navigation/screen-context';
+import { SPACING } from '../../theme/tokens';
+import { layoutStyles } from './layout';
+import { useGuardedPress } from './Touchable';
+
+/** The props that every scrolling page shares, including pull to refresh. */
+export function useScrollProps(): ScrollViewProps {
+  const queryClient = useQueryClient();
+  const { handlePress: refresh, isBusy } = useGuardedPress(() => queryClient.invalidateQueries());
+  const paddingBottom = useBottomInset() + SPACING.page;
+  return {
+    keyboardShouldPersistTaps: 'handled',
+    keyboardDismissMode: Platform.OS === 'ios' ? 'on-drag' : 'none',
+    // Lets a keyboard scroll a page that has nothing to focus.
+    tabIndex: Platform.OS === 'web' ? 0 : undefined,
+    contentContainerStyle: [
+      layoutStyles.readableWidth,
+      { padding: SPACING.page, paddingBottom, gap: SPACING.cards },
+    ],
+    refreshControl: <RefreshControl refreshing={isBusy} onRefresh={refresh} />,
+  };
+}
+
+export function ScrollBody({ children }: { children: ReactNode }): ReactElement {
+  return <ScrollView {...useScrollProps()}>{children}</ScrollView>;
+}

@@ -1,0 +1,6 @@
+import type { Shop } from '@wirehand/core';
+
+export interface StepProps {
+  shop: Shop;
+  onContinue: () => void;
+}

@@ -1,0 +1,40 @@
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { Appearance, Platform } from 'react-native';
+import { MD3DarkTheme, MD3LightTheme, ThemeProvider } from 'react-native-paper';
+import { usePreferencesStore } from '../stores/preferences-store';
+import { DARK_COLORS, LIGHT_COLORS, type ThemeColors } from './tokens';
+import { useIsDarkTheme } from './use-theme';
+
+function createPaperTheme(
+  baseTheme: typeof MD3LightTheme,
+  colors: ThemeColors,
+): typeof MD3LightTheme {
+  return {
+    ...baseTheme,
+    colors: {
+      ...baseTheme.colors,
+      primary: colors.accents.brand.text,
+      background: colors.page,
+      surface: colors.card,
+      surfaceVariant: colors.inset,
+      onSurface: colors.heading,
+      outlineVariant: colors.divider,
+    },
+  };
+}
+
+const LIGHT_THEME = createPaperTheme(MD3LightTheme, LIGHT_COLORS);
+const DARK_THEME = createPaperTheme(MD3DarkTheme, DARK_COLORS);
+
+export function AppThemeProvider({ children }: { children: ReactNode }): ReactElement {
+  const appearance = usePreferencesStore((state) => state.appearance);
+  const isDarkTheme = useIsDarkTheme();
+
+  // Keyboards, pickers and the card sheet follow the system's scheme unless it is overridden.
+  useEffect(() => {
+    if (Platform.OS !== 'web')
+      Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance);
+  }, [appearance]);
+
+  return <ThemeProvider theme={isDarkTheme ? DARK_THEME : LIGHT_THEME}>{children}</ThemeProvider>;
+}
