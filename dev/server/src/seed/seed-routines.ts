@@ -25,11 +25,14 @@ export async function payOpenInvoices(ownerApi: ApiClient): Promise<void> {
 export async function runPayroll(adminApi: ApiClient, weekStart: string): Promise<void> {
   await adminApi.call('buildPayrollBatch', { weekStart });
   const { trainees } = await adminApi.call('getPayrollWeek', { weekStart });
-  const payoutIds = trainees.flatMap(({ payouts }) => payouts.map(({ id }) => id));
-  await adminApi.call('markPayoutsPaid', {
-    payoutIds,
-    reference: `ACH ${weekStart.replaceAll('-', '')}`,
-  });
+  const payoutIds = trainees.flatMap(({ payouts }) =>
+    payouts.filter(({ paidAt }) => !paidAt).map(({ id }) => id),
+  );
+  if (payoutIds.length > 0)
+    await adminApi.call('markPayoutsPaid', {
+      payoutIds,
+      reference: `ACH ${weekStart.replaceAll('-', '')}`,
+    });
 }
 
 export async function writeSupportConversation(
