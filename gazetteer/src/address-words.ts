@@ -87,6 +87,7 @@ export function getStreetKey(street: string): string {
 /** `09TH ST` becomes `9th St`. */
 export function toTitleCase(text: string): string {
   return text
+    .normalize('NFC')
     .toLowerCase()
     .replace(/\b0+(?=\d)/g, '')
     .replace(/\s+/g, ' ')

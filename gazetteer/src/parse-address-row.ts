@@ -12,7 +12,8 @@ export function parseAddressRow(cells: SourceRow['cells']): AddressPoint | strin
   if (!cells) return 'the line is malformed, or its cell count differs from the header';
   const { lat, lon, number = '', street = '', city = '', postcode = '' } = cells;
   const position = { lat: Number(lat), lng: Number(lon) };
-  const [, digits, suffix = ''] = HOUSE_NUMBER_PATTERN.exec(number) ?? [];
+  const [, digits, suffix = ''] =
+    HOUSE_NUMBER_PATTERN.exec(number.replace(/,(?=\d{3})|\.0+$/g, '')) ?? [];
 
   if (UNREADABLE_CHARACTER.test(number + street + city)) return 'the text is not UTF-8';
   if (!lat || !lon || Number.isNaN(position.lat + position.lng))

@@ -49,6 +49,8 @@ async function* readCsvRows(filePath: string): AsyncGenerator<SourceRow> {
     }
   } catch (error) {
     throw error instanceof CsvError ? new AddressFileError(error.message) : error;
+  } finally {
+    await file.close();
   }
 }
 

@@ -88,7 +88,7 @@ const PAGES: PublicPage[] = [
 
 const STYLES = `
   :root { color-scheme: light dark; }
-  body { margin: 0; font: 16px/1.6 Inter, system-ui, sans-serif; }
+  body { margin: 0; background: Canvas; color: CanvasText; font: 16px/1.6 Inter, system-ui, sans-serif; }
   header { background: linear-gradient(135deg, #516ce7, #764ba2); color: #fff; }
   header > div, main, footer { max-width: 640px; margin: auto; padding: 20px; }
   h1, header p { margin: 0; } h2 { margin-bottom: 0; font-size: 18px; } h2 + p { margin-top: 4px; }

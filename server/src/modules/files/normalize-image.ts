@@ -11,8 +11,25 @@ const MAX_STORED_EDGE_PIXELS = 2000;
 const runExclusively = pLimit(1);
 sharp.cache(false);
 
+/** The decoder leaves the tiles of a truncated file blank, so the top-level box sizes are checked. */
+function assertCompleteHeic(content: Buffer): void {
+  let offset = 0;
+  while (offset < content.length) {
+    const declaredSize = content.readUInt32BE(offset);
+    // Size 0 means "to the end of the file", and size 1 that a 64-bit size follows the box type.
+    if (declaredSize === 0) return;
+    const boxSize = declaredSize === 1 ? Number(content.readBigUInt64BE(offset + 8)) : declaredSize;
+    if (boxSize < 8 || offset + boxSize > content.length)
+      throw new Error(`HEIC box at offset ${offset} has invalid size ${boxSize}`);
+    // Some cameras append a trailer that is not a box after the image data.
+    if (content.toString('latin1', offset + 4, offset + 8) === 'mdat') return;
+    offset += boxSize;
+  }
+}
+
 /** sharp reads HEIC metadata but has no HEVC decoder. */
 async function decodeHeicInWorker(content: Buffer): Promise<Sharp> {
+  assertCompleteHeic(content);
   const worker = new Worker(new URL('heic-worker.js', import.meta.url), {
     workerData: content,
     execArgv: [],
