@@ -2,7 +2,7 @@
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
-import { getISODay } from 'date-fns/getISODay';
+
 import { parseISO } from 'date-fns/parseISO';
 
 /** Formats a Date's local calendar date. */
@@ -21,7 +21,8 @@ export function countDaysBetween(startDate: string, endDate: string): number {
 
 /** Returns 1 for Monday through 7 for Sunday. */
 export function getWeekday(date: string): number {
-  return getISODay(parseISO(date));
+  // A date-only ISO string is parsed as UTC.
+  return new Date(date).getUTCDay() || 7;
 }
 
 /** Returns the Sunday of the week that begins on `weekStart`. */

@@ -8,9 +8,9 @@ import { loadAsync } from 'expo-font';
 import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { type ComponentType, type ReactElement, useEffect, useState } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { CACHE_STORAGE_KEY } from './api/cache-persistence';
+import { GestureRoot } from './components/GestureRoot';
 import { ToastHost } from './components/ui/ToastHost';
 import { SignInScreen } from './screens/sign-in/SignInScreen';
 import { type AppServices, setAppServices } from './services/app-services';
@@ -57,7 +57,7 @@ function App(): ReactElement | null {
   if (!isReady) return null;
 
   return (
-    <GestureHandlerRootView>
+    <GestureRoot>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <AppThemeProvider>
           <StatusBar style="light" />
@@ -65,7 +65,7 @@ function App(): ReactElement | null {
           <ToastHost />
         </AppThemeProvider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }
 

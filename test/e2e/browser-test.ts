@@ -1,18 +1,11 @@
 import { fileURLToPath } from 'node:url';
 import { expect, test as baseTest } from '@playwright/test';
 import { recordFixtures } from '../support/record-fixtures.ts';
+import { createSignedInState } from '../support/signed-in-state.ts';
 import { startTestServer } from '../support/test-server.ts';
 import { AppPage } from './app-page.ts';
 
 const DEV_WEB_APP_DIRECTORY = fileURLToPath(new URL('../../dev/mobile/dist', import.meta.url));
-
-export function createSignedInState(origin, user) {
-  const value = JSON.stringify({
-    version: 0,
-    state: { credentials: user ? { token: user.token, userId: user.id } : null },
-  });
-  return { cookies: [], origins: [{ origin, localStorage: [{ name: 'wirehand.auth', value }] }] };
-}
 
 /** Playwright's `test`, with a fresh server for each test. Any console error fails the test. */
 export const test = baseTest.extend({

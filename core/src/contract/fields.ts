@@ -51,22 +51,19 @@ export const emailField = createTextField({
   .toLowerCase()
   .pipe(z.email('Enter an email address, like name@shop.com.'));
 
+/** Leaves text that is not a valid direct number unchanged. */
+function toE164(text: string): string {
+  const phone = parsePhoneNumberFromString(text, 'US');
+  return phone?.isValid() && !phone.ext ? phone.number : text;
+}
+
 /** A US phone number, output in E.164 form. */
 export const phoneField = createTextField({
   maxLength: 40,
   requiredMessage: 'Enter a phone number.',
-}).transform((text, context) => {
-  const phone = parsePhoneNumberFromString(text, 'US');
-  if (phone?.ext) {
-    context.addIssue('Enter a direct number, without an extension.');
-    return z.NEVER;
-  }
-  if (phone?.countryCallingCode !== '1' || !phone.isValid()) {
-    context.addIssue('Enter a US phone number with its area code.');
-    return z.NEVER;
-  }
-  return phone.number as string;
-});
+})
+  .overwrite(toE164)
+  .regex(/^\+1\d{10}$/, 'Enter a US phone number with its area code and no extension.');
 
 export const dateField = z.iso
   .date({ error: 'Choose a date.', abort: true })

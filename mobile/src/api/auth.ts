@@ -17,11 +17,9 @@ export async function signInWithPassword(input: RouteInput<'signInWithPassword'>
 
 /** Signing out of this device also works offline. Signing out everywhere needs the server. */
 export async function signOut({ isEverywhere }: { isEverywhere: boolean }): Promise<void> {
-  try {
-    await callApi('signOut', { isEverywhere });
-  } catch (error) {
-    if (isEverywhere) throw error;
-  }
+  const revocation = callApi('signOut', { isEverywhere });
+  if (isEverywhere) await revocation;
+  else revocation.catch(() => undefined);
   useDraftsStore.setState(EMPTY_DRAFTS);
   endSession();
 }

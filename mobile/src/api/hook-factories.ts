@@ -21,6 +21,9 @@ type PageItem<Name extends PagedRouteName> =
   RouteOutput<Name> extends Page<infer Item> ? Item : never;
 export type PagesQuery<Item> = UseInfiniteQueryResult<Item[]>;
 
+/** Countdowns, attendance and the date change with time alone, without an event. */
+const REFRESH_INTERVAL_MS = 60_000;
+
 // Queries subscribe only while their screen is focused, and refetch when it regains focus.
 
 export function createQueryHook<Name extends RouteName>(
@@ -32,6 +35,7 @@ export function createQueryHook<Name extends RouteName>(
       queryKey: [name, input],
       queryFn: ({ signal }) => callApi(name, input, { signal }),
       subscribed: isFocused,
+      refetchInterval: REFRESH_INTERVAL_MS,
     });
   };
 }
@@ -68,12 +72,13 @@ export function createPagesHook<Name extends PagedRouteName>(
   };
 }
 
-export function prefetchPages<Name extends PagedRouteName>(
+/** A failure is ignored: the list then loads when it is opened. */
+export async function prefetchPages<Name extends PagedRouteName>(
   queryClient: QueryClient,
   name: Name,
   input: RouteInput<Name>,
 ): Promise<void> {
-  return queryClient.prefetchInfiniteQuery(createPagesOptions(name, input));
+  await queryClient.infiniteQuery(createPagesOptions(name, input)).catch(() => undefined);
 }
 
 interface ActionOptions {

@@ -19,7 +19,7 @@ export function MessageButton({
   return (
     <Button
       variant="tinted"
-      icon="chatbubble-outline"
+      icon={subject.jobId ? undefined : 'chatbubble-outline'}
       label={label}
       requiresConnection
       onPress={showThread}

@@ -8,6 +8,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { createURL } from 'expo-linking';
 import { type ReactElement, useState } from 'react';
+import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { useOfflinePrefetch } from '../api/use-offline-prefetch';
 import { Column, Row } from '../components/ui/layout';
@@ -20,7 +21,7 @@ import { TAB_SCREENS } from './tab-screens';
 import { TabBar } from './TabBar';
 
 // Already the default on phones. In browsers it takes inactive tabs out of the focus order.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 const Stack = createNativeStackNavigator();
 const Tabs = createBottomTabNavigator();

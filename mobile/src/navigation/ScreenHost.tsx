@@ -7,7 +7,7 @@ import { ErrorBoundary } from '../components/ui/ErrorBoundary';
 import { Screen } from '../components/ui/Screen';
 import type { Area } from '../theme/tokens';
 import { useIsWideLayout } from '../theme/use-theme';
-import { ScreenContext } from './screen-context';
+import { AreaContext, ScreenContext } from './screen-context';
 import { listVisibleTabs } from './visible-tabs';
 
 export interface ScreenDefinition<Params = never> {
@@ -42,8 +42,8 @@ export function ScreenHost({ definition, params, tabName }: ScreenHostProps): Re
   const isRoot = tabName === 'Home' || visibleTabs.some(({ name }) => name === tabName);
   const isAboveTabBar = tabName !== undefined && visibleTabs.length > 0 && !isWideLayout;
   const screenState = useMemo(
-    () => ({ area, isFocused, isAboveTabBar, goBack: isRoot ? null : () => navigation.goBack() }),
-    [area, isFocused, isAboveTabBar, isRoot, navigation],
+    () => ({ isFocused, isAboveTabBar, goBack: isRoot ? null : () => navigation.goBack() }),
+    [isFocused, isAboveTabBar, isRoot, navigation],
   );
 
   const denial = getAccessDenial(access, session);
@@ -54,23 +54,25 @@ export function ScreenHost({ definition, params, tabName }: ScreenHostProps): Re
   );
   return (
     <ScreenContext value={screenState}>
-      <ErrorBoundary
-        renderFallback={(retry) =>
-          renderMessage({
-            icon: 'alert-circle',
-            tone: 'bad',
-            title: 'Something went wrong',
-            message: "This screen couldn't be shown.",
-            action: { label: 'Try again', onPress: retry },
-          })
-        }
-      >
-        {denial ? (
-          renderMessage({ icon: 'lock-closed', title: 'Locked', message: denial })
-        ) : (
-          <Component {...params} />
-        )}
-      </ErrorBoundary>
+      <AreaContext value={area}>
+        <ErrorBoundary
+          renderFallback={(retry) =>
+            renderMessage({
+              icon: 'alert-circle',
+              tone: 'bad',
+              title: 'Something went wrong',
+              message: "This screen couldn't be shown.",
+              action: { label: 'Try again', onPress: retry },
+            })
+          }
+        >
+          {denial ? (
+            renderMessage({ icon: 'lock-closed', title: 'Locked', message: denial })
+          ) : (
+            <Component {...params} />
+          )}
+        </ErrorBoundary>
+      </AreaContext>
     </ScreenContext>
   );
 }

@@ -3,7 +3,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Area } from '../theme/tokens';
 
 interface ScreenState {
-  area: Area;
   isFocused: boolean;
   /** Null on a tab's own screen and outside the navigator. */
   goBack: (() => void) | null;
@@ -11,8 +10,10 @@ interface ScreenState {
   isAboveTabBar: boolean;
 }
 
+/** Separate from `ScreenContext`, so that a focus change does not re-render every text and icon. */
+export const AreaContext = createContext<Area>('brand');
+
 export const ScreenContext = createContext<ScreenState>({
-  area: 'brand',
   isFocused: true,
   goBack: null,
   isAboveTabBar: false,

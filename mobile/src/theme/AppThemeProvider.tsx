@@ -1,18 +1,17 @@
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { Appearance, Platform } from 'react-native';
-import { MD3DarkTheme, MD3LightTheme, ThemeProvider } from 'react-native-paper';
+import { DefaultTheme, ThemeProvider } from 'react-native-paper';
 import { usePreferencesStore } from '../stores/preferences-store';
 import { DARK_COLORS, LIGHT_COLORS, type ThemeColors } from './tokens';
 import { useIsDarkTheme } from './use-theme';
 
-function createPaperTheme(
-  baseTheme: typeof MD3LightTheme,
-  colors: ThemeColors,
-): typeof MD3LightTheme {
+// Importing MD3DarkTheme would defeat Paper's Babel plugin and bundle the whole library.
+function createPaperTheme(colors: ThemeColors, isDark: boolean): typeof DefaultTheme {
   return {
-    ...baseTheme,
+    ...DefaultTheme,
+    dark: isDark,
     colors: {
-      ...baseTheme.colors,
+      ...DefaultTheme.colors,
       primary: colors.accents.brand.text,
       background: colors.page,
       surface: colors.card,
@@ -23,8 +22,8 @@ function createPaperTheme(
   };
 }
 
-const LIGHT_THEME = createPaperTheme(MD3LightTheme, LIGHT_COLORS);
-const DARK_THEME = createPaperTheme(MD3DarkTheme, DARK_COLORS);
+const LIGHT_THEME = createPaperTheme(LIGHT_COLORS, false);
+const DARK_THEME = createPaperTheme(DARK_COLORS, true);
 
 export function AppThemeProvider({ children }: { children: ReactNode }): ReactElement {
   const appearance = usePreferencesStore((state) => state.appearance);

@@ -1,6 +1,6 @@
 import { useContext } from 'react';
 import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
-import { ScreenContext } from '../navigation/screen-context';
+import { AreaContext } from '../navigation/screen-context';
 import { usePreferencesStore } from '../stores/preferences-store';
 import {
   DARK_COLORS,
@@ -23,7 +23,7 @@ export function useColors(): ThemeColors {
 /** Returns the tint and text colors of `tone`, or of the current screen's area when it is omitted. */
 export function useToneColors(tone?: Tone): { tint: string; text: string } {
   const colors = useColors();
-  const { area } = useContext(ScreenContext);
+  const area = useContext(AreaContext);
   return tone ? colors.tones[tone] : colors.accents[area];
 }
 

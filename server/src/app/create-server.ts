@@ -33,7 +33,7 @@ export async function createServer(
     loggerInstance: logger,
     logController: new LogController({ disableRequestLogging: settings.LOG_LEVEL !== 'debug' }),
     bodyLimit: MAX_JSON_BODY_BYTES,
-    trustProxy: settings.TRUSTED_PROXIES ?? false,
+    trustProxy: settings.TRUSTED_PROXIES,
   });
   const app = await NestFactory.create<NestFastifyApplication>(
     { module: AppModule, imports: [PlatformModule.forRoot(settings, adapters, dataSource)] },
@@ -42,13 +42,13 @@ export async function createServer(
     { logger: createNestLogger(logger), rawBody: true, abortOnError: false },
   );
   app.enableCors({
-    origin: settings.PUBLIC_URL,
+    origin: [settings.PUBLIC_URL, settings.PUBLIC_URL.replace('//localhost:', '//127.0.0.1:')],
     methods: ['GET', 'POST', 'PUT', 'DELETE'],
     maxAge: 7200,
   });
   app.useWebSocketAdapter(new WsAdapter(app));
   await app.register(multipart, { limits: { fileSize: MAX_UPLOAD_BYTES, files: 1 } });
-  await addSecurityHeaders(app, settings);
+  addSecurityHeaders(app, settings);
   servePublicPages(app);
   await app.get(BackgroundWorker).start({ shouldScheduleSweeps });
   return app;

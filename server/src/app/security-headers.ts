@@ -1,16 +1,17 @@
-import helmet from '@fastify/helmet';
 import type { NestFastifyApplication } from '@nestjs/platform-fastify';
+import { API_PREFIX } from '@wirehand/core';
+import helmet from 'helmet';
 import type { Settings } from '../platform/settings.ts';
 
 const STRIPE_SCRIPT_ORIGINS = ['https://js.stripe.com', 'https://*.js.stripe.com'];
 
-/** Helmet's defaults, widened for Stripe.js, map tiles and files shown from blob URLs. */
-export async function addSecurityHeaders(
-  app: NestFastifyApplication,
-  { MAP_TILE_URL }: Settings,
-): Promise<void> {
+/** API responses are JSON or attachments, never rendered as pages. */
+const API_HEADERS = { 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' };
+
+/** Pages get Helmet's defaults, widened for Stripe.js, map tiles and files shown from blob URLs. */
+export function addSecurityHeaders(app: NestFastifyApplication, { MAP_TILE_URL }: Settings): void {
   const tileOrigins = MAP_TILE_URL ? [new URL(MAP_TILE_URL).origin] : [];
-  await app.register(helmet, {
+  const setPageHeaders = helmet({
     // Tile servers identify the site by its origin.
     referrerPolicy: { policy: 'strict-origin' },
     contentSecurityPolicy: {
@@ -24,4 +25,15 @@ export async function addSecurityHeaders(
       },
     },
   });
+  app
+    .getHttpAdapter()
+    .getInstance()
+    .addHook('onRequest', (request, reply, done) => {
+      if (request.url.startsWith(`${API_PREFIX}/`)) {
+        void reply.headers(API_HEADERS);
+        done();
+      } else {
+        setPageHeaders(request.raw, reply.raw, () => done());
+      }
+    });
 }

@@ -28,6 +28,8 @@ export class CreateNotifications1799366400002 implements MigrationInterface {
         CONSTRAINT "CHK_142ebf6c597d01fcac8f09ec1e" CHECK ("category" IN ('account', 'license', 'jobs', 'timecards', 'auto_approval', 'invoices', 'payment_failed', 'messages')),
         CONSTRAINT "PK_6a72c3c0f683f6462415e653c3a" PRIMARY KEY ("id")
       );
+      CREATE INDEX "notifications_unread_messages" ON "notifications" ("user_id", "link")
+        WHERE read_at IS NULL AND category = 'messages';
       CREATE INDEX "notifications_unread" ON "notifications" ("user_id", "created_at", "id")
         WHERE read_at IS NULL;
       CREATE INDEX "notifications_by_user" ON "notifications" ("user_id", "created_at", "id");

@@ -43,6 +43,8 @@ export class CreateJobs1799366400006 implements MigrationInterface {
       CREATE INDEX "jobs_unclosed_by_contractor" ON "jobs" ("contractor_id", "created_at", "id")
         WHERE status = 'draft' OR status IN ('open', 'partially_filled', 'filled', 'in_progress');
       CREATE INDEX "jobs_by_contractor" ON "jobs" ("contractor_id", "created_at", "id");
+      CREATE INDEX "jobs_live_by_creation" ON "jobs" ("created_at", "id")
+        WHERE status IN ('open', 'partially_filled', 'filled', 'in_progress');
       CREATE TABLE "assignments" (
         "id" uuid NOT NULL DEFAULT gen_random_uuid(),
         "job_id" uuid NOT NULL,
@@ -93,6 +95,9 @@ export class CreateJobs1799366400006 implements MigrationInterface {
         FOREIGN KEY ("contractor_id") REFERENCES "contractors"("id") ON DELETE NO ACTION ON UPDATE NO ACTION;
       ALTER TABLE "trainee_preferences" ADD CONSTRAINT "FK_6ae9e6040e7765b63916ab016a4"
         FOREIGN KEY ("trainee_id") REFERENCES "trainees"("id") ON DELETE NO ACTION ON UPDATE NO ACTION;
+      CREATE EXTENSION IF NOT EXISTS pg_trgm;
+      CREATE INDEX "jobs_search" ON "jobs"
+        USING gin ((title || ' ' || address || ' ' || po_number) gin_trgm_ops);
     `);
   }
 

@@ -15,7 +15,7 @@ export const settingsSchema = z.object({
     .transform((url) => new URL(url).origin),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
-  TRUSTED_PROXIES: z.string().optional(),
+  TRUSTED_PROXIES: z.string().default('loopback'),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(4).default(10),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
   MAP_TILE_URL: z.url('expected a URL template with {z}, {x} and {y}').includes('{z}').optional(),

@@ -26,7 +26,7 @@ export function PickerField<Values extends FieldValues>({
     fieldState,
   } = useController({ control, name });
   const { today } = useSession();
-  const value = typeof fieldValue === 'string' ? fieldValue : null;
+  const value = fieldValue ? String(fieldValue) : null;
   return (
     <FieldFrame label={label} hint={hint} error={fieldState.error?.message}>
       <Row>

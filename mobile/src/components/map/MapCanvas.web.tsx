@@ -13,6 +13,7 @@ import {
 } from 'react';
 import { useSession } from '../../api/session-context';
 import { ScreenContext } from '../../navigation/screen-context';
+import { useIsDarkTheme } from '../../theme/use-theme';
 import { type MapCanvasProps, type MapPin, PIN_COLORS } from './map-model';
 
 function createMarker(pin: MapPin): Leaflet.Marker {
@@ -42,6 +43,7 @@ export default function MapCanvas({
 }: MapCanvasProps): ReactElement {
   const { mapTiles } = useSession();
   const { isFocused } = useContext(ScreenContext);
+  const colorScheme = useIsDarkTheme() ? 'dark' : 'light';
   const [map, setMap] = useState<Leaflet.Map | null>(null);
   const handleClick = useEffectEvent(({ lat, lng }: Position) => onPress?.({ lat, lng }));
 
@@ -51,9 +53,11 @@ export default function MapCanvas({
       zoomSnap: 0.25,
       maxZoom: 19,
       zoomAnimation: false,
+      zoomControl: false,
     });
+    Leaflet.control.zoom({ position: 'topright' }).addTo(newMap);
     newMap.attributionControl.setPrefix(false);
-    Leaflet.control.scale().addTo(newMap);
+    Leaflet.control.scale({ imperial: false }).addTo(newMap);
     setMap(newMap);
     return () => void newMap.remove();
   }, []);
@@ -104,7 +108,7 @@ export default function MapCanvas({
       role="group"
       aria-label="Map"
       className="wirehand-map"
-      style={{ flex: 1 }}
+      style={{ flex: 1, colorScheme }}
     />
   );
 }

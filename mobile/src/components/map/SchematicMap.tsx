@@ -67,8 +67,7 @@ export function SchematicMap({ fences, pins, bounds, onPress }: MapCanvasProps):
             />
             {pin.kind === 'outside' && (
               <Text
-                x={toX(pin.lng) + 12}
-                y={toY(pin.lat) + 4}
+                transform={`translate(${toX(pin.lng) + 12} ${toY(pin.lat) + 4})`}
                 fontSize={12}
                 fill={colors.tones.bad.text}
               >
@@ -85,7 +84,7 @@ export function SchematicMap({ fences, pins, bounds, onPress }: MapCanvasProps):
           stroke={colors.secondary}
           strokeWidth={2}
         />
-        <Text x={12} y={height - 18} fontSize={12} fill={colors.secondary}>
+        <Text transform={`translate(12 ${height - 18})`} fontSize={12} fill={colors.secondary}>
           {formatDistance(SCALE_BAR_WIDTH * metersPerPoint)}
         </Text>
       </Svg>

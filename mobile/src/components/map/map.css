@@ -19,3 +19,14 @@
 .wirehand-pin-site > div {
   border-radius: 5px;
 }
+.wirehand-map.leaflet-container .leaflet-bar {
+  overflow: hidden;
+  border: 0;
+  border-radius: 12px;
+}
+.wirehand-map.leaflet-container :is(.leaflet-bar a, .leaflet-control-scale-line) {
+  border-color: GrayText;
+  background: Canvas;
+  color: CanvasText;
+  text-shadow: none;
+}

@@ -1,7 +1,7 @@
 import { type ComponentProps, type ReactElement, useContext } from 'react';
 import { StyleSheet, type TextStyle } from 'react-native';
 import { Text } from 'react-native-paper';
-import { ScreenContext } from '../../navigation/screen-context';
+import { AreaContext } from '../../navigation/screen-context';
 import { FIXED_COLORS, TEXT_STYLES, type Tone } from '../../theme/tokens';
 import { useColors } from '../../theme/use-theme';
 
@@ -9,7 +9,7 @@ export type TextColor = 'heading' | 'secondary' | 'hint' | 'onGradient' | 'accen
 
 export function useTextColor(color: TextColor): string {
   const colors = useColors();
-  const { area } = useContext(ScreenContext);
+  const area = useContext(AreaContext);
   if (color === 'accent') return colors.accents[area].text;
   if (color === 'onGradient') return FIXED_COLORS.onGradient;
   return color === 'heading' || color === 'secondary' || color === 'hint'

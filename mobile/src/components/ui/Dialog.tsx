@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FIXED_COLORS, RADII } from '../../theme/tokens';
 import { createStylesHook, useIsWideLayout } from '../../theme/use-theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { FormScrollView } from './FormScrollView';
 import { Column, Row } from './layout';
 
 export interface DialogProps {
@@ -47,14 +48,14 @@ export function Dialog({
             <AppText role="heading" aria-level={2} variant="section" style={styles.title}>
               {title}
             </AppText>
-            <ScrollView
+            <FormScrollView
               keyboardShouldPersistTaps="handled"
               style={styles.scroll}
               contentContainerStyle={styles.content}
             >
               {message ? <AppText color="secondary">{message}</AppText> : null}
               {children}
-            </ScrollView>
+            </FormScrollView>
             <Column gap={8}>
               {status}
               <Row align="stretch">

@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { type ReactElement, type ReactNode, useContext } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-import { ScreenContext } from '../../navigation/screen-context';
+import { AreaContext } from '../../navigation/screen-context';
 import { FIXED_COLORS, type GradientName, GRADIENTS } from '../../theme/tokens';
 
 interface GradientViewProps {
@@ -18,7 +18,7 @@ export function GradientView({
   style,
   children,
 }: GradientViewProps): ReactElement {
-  const { area } = useContext(ScreenContext);
+  const area = useContext(AreaContext);
   return (
     <LinearGradient colors={GRADIENTS[gradient ?? area]} start={[0, 0]} end={[1, 1]} style={style}>
       {hasCircles && (

@@ -9,6 +9,8 @@ import { type PressHandler, Touchable } from './Touchable';
 export interface ListRowProps {
   title: string;
   detail?: string | null;
+  /** Shows all of `detail` instead of its first three lines. */
+  isDetailUnlimited?: boolean;
   icon?: IconName;
   tone?: Tone;
   leading?: ReactNode;
@@ -21,6 +23,7 @@ export interface ListRowProps {
 export function ListRow({
   title,
   detail,
+  isDetailUnlimited,
   icon,
   tone,
   leading,
@@ -34,7 +37,11 @@ export function ListRow({
       <Column fill gap={3}>
         <AppText variant="label">{title}</AppText>
         {detail ? (
-          <AppText variant="caption" color="secondary">
+          <AppText
+            variant="caption"
+            color="secondary"
+            numberOfLines={isDetailUnlimited ? undefined : 3}
+          >
             {detail}
           </AppText>
         ) : null}

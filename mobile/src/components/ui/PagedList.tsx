@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { FlatList, type FlatListProps, View } from 'react-native';
+import { type FlatListProps, View } from 'react-native';
 import type { PagesQuery } from '../../api/hook-factories';
 import { Button, type ButtonProps } from './Button';
+import { CardList } from './CardList';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
 import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from './FloatingButton';
 import { Column } from './layout';
 import { FreshnessBanner, getVisibleData, QueryPlaceholder } from './QueryView';
-import { useScrollProps } from './ScrollBody';
 
 /** The props of a virtualized list that loads further pages of `query` as it scrolls. */
 export function getPagingProps<Item>(
@@ -50,8 +50,7 @@ export function PagedList<Item extends { id: string }>({
   return (
     <>
       <FreshnessBanner query={query} />
-      <FlatList
-        {...useScrollProps()}
+      <CardList
         {...pagingProps}
         renderItem={({ item }) => renderItem(item)}
         ListHeaderComponent={header ? <Column>{header}</Column> : null}

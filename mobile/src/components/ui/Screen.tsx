@@ -70,7 +70,7 @@ export function Screen({
                 role="heading"
                 variant={goBack ? 'section' : 'title'}
                 color="onGradient"
-                numberOfLines={2}
+                numberOfLines={3}
                 maxFontSizeMultiplier={1.4}
               >
                 {title}

@@ -1,13 +1,14 @@
 import { useQueryClient } from '@tanstack/react-query';
-import type { ReactElement, ReactNode } from 'react';
-import { Platform, RefreshControl, ScrollView, type ScrollViewProps } from 'react-native';
+import type { ReactElement } from 'react';
+import { Platform, RefreshControl, type ScrollViewProps } from 'react-native';
 import { useBottomInset } from '../../navigation/screen-context';
 import { SPACING } from '../../theme/tokens';
+import { FormScrollView } from './FormScrollView';
 import { layoutStyles } from './layout';
 import { useGuardedPress } from './Touchable';
 
 /** The props that every scrolling page shares, including pull to refresh. */
-export function useScrollProps(): ScrollViewProps {
+export function useScrollProps(gap = 0): ScrollViewProps {
   const queryClient = useQueryClient();
   const { handlePress: refresh, isBusy } = useGuardedPress(() => queryClient.invalidateQueries());
   const paddingBottom = useBottomInset() + SPACING.page;
@@ -18,12 +19,12 @@ export function useScrollProps(): ScrollViewProps {
     tabIndex: Platform.OS === 'web' ? 0 : undefined,
     contentContainerStyle: [
       layoutStyles.readableWidth,
-      { padding: SPACING.page, paddingBottom, gap: SPACING.cards },
+      { padding: SPACING.page, paddingBottom, gap },
     ],
     refreshControl: <RefreshControl refreshing={isBusy} onRefresh={refresh} />,
   };
 }
 
-export function ScrollBody({ children }: { children: ReactNode }): ReactElement {
-  return <ScrollView {...useScrollProps()}>{children}</ScrollView>;
+export function ScrollBody(props: ScrollViewProps): ReactElement {
+  return <FormScrollView {...useScrollProps(SPACING.cards)} {...props} />;
 }

@@ -11,7 +11,7 @@ export function DeletionScopeCard({ coversShop }: { coversShop: boolean }): Reac
         detail={
           coversShop
             ? DELETION_SCOPE.erased
-            : "This person's sign-in, name, email, messages, photos and notifications."
+            : "The account's sign-in, name, email, messages, photos and notifications."
         }
       />
       <CardHeading
@@ -19,7 +19,7 @@ export function DeletionScopeCard({ coversShop }: { coversShop: boolean }): Reac
         detail={
           coversShop
             ? DELETION_SCOPE.kept
-            : "The shop's jobs, timecards and invoices, without this person's name."
+            : "The shop's jobs, timecards, dispute notes and invoices, with the name removed."
         }
       />
     </RowsCard>

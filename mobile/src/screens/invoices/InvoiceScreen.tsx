@@ -11,15 +11,16 @@ import {
   type InvoiceJob,
 } from '@wirehand/core';
 import { type ReactElement, useState } from 'react';
-import { FlatList } from 'react-native';
 import { shareFile } from '../../api/files';
 import { useInvoice } from '../../api/invoices';
 import { useHasAccess } from '../../api/session-context';
 import { FileViewer } from '../../components/files/FileViewer';
+import { HistorySection } from '../../components/HistorySection';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { Card, RowsCard } from '../../components/ui/Card';
 import { CardHeading } from '../../components/ui/CardHeading';
+import { CardList } from '../../components/ui/CardList';
 import { DialogButton } from '../../components/ui/DialogButton';
 import { AmountRow } from '../../components/ui/facts';
 import { Column, Grid } from '../../components/ui/layout';
@@ -28,7 +29,6 @@ import { Notice } from '../../components/ui/Notice';
 import { Pill } from '../../components/ui/Pill';
 import { QueryView } from '../../components/ui/QueryView';
 import { Screen } from '../../components/ui/Screen';
-import { useScrollProps } from '../../components/ui/ScrollBody';
 import type { ScreenParams } from '../../navigation/param-lists';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { getInvoicePill } from '../../utils/status-pills';
@@ -117,7 +117,7 @@ function JobLines({ job }: { job: InvoiceJob }): ReactElement {
 
 export function InvoiceScreen({ invoiceId }: ScreenParams<'Invoice'>): ReactElement {
   const invoiceQuery = useInvoice({ invoiceId });
-  const scrollProps = useScrollProps();
+
   const canPay = useHasAccess('invoicePayer');
   const isAdmin = useHasAccess('admin');
   const { data } = invoiceQuery;
@@ -129,11 +129,11 @@ export function InvoiceScreen({ invoiceId }: ScreenParams<'Invoice'>): ReactElem
       <QueryView query={invoiceQuery}>
         {(invoice) => (
           <>
-            <FlatList
-              {...scrollProps}
+            <CardList
               data={invoice.jobs}
               keyExtractor={({ jobId }) => jobId}
               renderItem={({ item }) => <JobLines job={item} />}
+              ListFooterComponent={<HistorySection entries={invoice.history} />}
               ListHeaderComponent={
                 <Column>
                   <PaymentNotice invoice={invoice} />

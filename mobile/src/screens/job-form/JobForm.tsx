@@ -129,7 +129,7 @@ export function JobForm({ jobId, form, isPosted, onSaved }: JobFormProps): React
       <Footer offlineAction="post">
         <FormStatus control={control} />
         <AppText variant="caption" color="secondary" align="center">
-          Each trainee needs one certified electrician on site.
+          Have one certified electrician on site per trainee.
         </AppText>
         <Grid gap={8}>
           {!isPosted && (

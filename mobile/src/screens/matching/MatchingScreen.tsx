@@ -21,7 +21,7 @@ export function MatchingScreen(): ReactElement {
   return (
     <Screen
       title="Matching"
-      subtitle="Jobs with empty seats, soonest first"
+      subtitle="Empty seats, soonest first"
       actions={
         <IconButton
           isOnGradient

@@ -1,19 +1,17 @@
 import { getShopName, type ThreadView } from '@wirehand/core';
 import { type ReactElement, useContext, useEffect } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
 import { useMarkThreadRead, useMessages, useThread } from '../../api/messages';
 import { useHasAccess } from '../../api/session-context';
+import { CardList } from '../../components/ui/CardList';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { IconButton } from '../../components/ui/IconButton';
-import { layoutStyles } from '../../components/ui/layout';
 import { getPagingProps } from '../../components/ui/PagedList';
 import { QueryView } from '../../components/ui/QueryView';
 import { Screen } from '../../components/ui/Screen';
-import { ScrollBody, useScrollProps } from '../../components/ui/ScrollBody';
+import { ScrollBody } from '../../components/ui/ScrollBody';
 import type { ScreenParams } from '../../navigation/param-lists';
 import { ScreenContext } from '../../navigation/screen-context';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
-import { SPACING } from '../../theme/tokens';
 import { Composer } from './Composer';
 import { MessageBubble } from './MessageBubble';
 
@@ -33,7 +31,7 @@ export function ThreadScreen({ threadId }: ScreenParams<'Thread'>): ReactElement
   const isAdmin = useHasAccess('admin');
   const { data: thread } = useThread({ threadId });
   const messagesQuery = useMessages({ threadId });
-  const { keyboardDismissMode, tabIndex } = useScrollProps();
+
   useReadMark(thread, messagesQuery.data?.[0]?.sequence);
 
   const jobId = thread?.jobId;
@@ -66,12 +64,10 @@ export function ThreadScreen({ threadId }: ScreenParams<'Thread'>): ReactElement
                 />
               </ScrollBody>
             ) : (
-              <FlatList
+              <CardList
                 {...getPagingProps(messagesQuery)}
                 inverted
-                keyboardDismissMode={keyboardDismissMode}
-                tabIndex={tabIndex}
-                contentContainerStyle={[layoutStyles.readableWidth, styles.messages]}
+                refreshControl={undefined}
                 renderItem={({ item }) => (
                   <MessageBubble
                     message={item}
@@ -87,5 +83,3 @@ export function ThreadScreen({ threadId }: ScreenParams<'Thread'>): ReactElement
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ messages: { padding: SPACING.page, gap: SPACING.cards } });

@@ -32,7 +32,12 @@ function NotificationCard({ notification }: { notification: NotificationView }):
   }
   return (
     <Card onPress={openSubject} style={!isRead && styles.unread}>
-      <ListRow icon={CATEGORY_DETAILS[category].icon} title={title} detail={body}>
+      <ListRow
+        icon={CATEGORY_DETAILS[category].icon}
+        title={title}
+        detail={body}
+        isDetailUnlimited={category !== 'messages'}
+      >
         {!isRead && <Pill tone="info" label="New" />}
         <AppText variant="caption" color="hint">
           {formatDateTime(createdAt)}

@@ -1,6 +1,6 @@
 import { type Agreement, routes } from '@wirehand/core';
 import { type ReactElement, useState } from 'react';
-import { type NativeScrollEvent, ScrollView } from 'react-native';
+import type { NativeScrollEvent } from 'react-native';
 import { useAgreement, useSignAgreement } from '../../api/shop';
 import { FormStatus } from '../../components/form/FormStatus';
 import { TextField } from '../../components/form/text-fields';
@@ -12,7 +12,7 @@ import { Card, RowsCard } from '../../components/ui/Card';
 import { Footer } from '../../components/ui/Footer';
 import { Column } from '../../components/ui/layout';
 import { QueryView } from '../../components/ui/QueryView';
-import { ScrollBody, useScrollProps } from '../../components/ui/ScrollBody';
+import { ScrollBody } from '../../components/ui/ScrollBody';
 import { SignatureRow } from './SignatureRow';
 import type { StepProps } from './step-props';
 
@@ -42,8 +42,7 @@ function AgreementForm({
 
   return (
     <>
-      <ScrollView
-        {...useScrollProps()}
+      <ScrollBody
         role="region"
         aria-label="Agreement text"
         scrollEventThrottle={50}
@@ -73,7 +72,7 @@ function AgreementForm({
             onFocus={() => setHasReachedEnd(true)}
           />
         </Card>
-      </ScrollView>
+      </ScrollBody>
       <Footer offlineAction="sign">
         <FormStatus control={form.control} />
         <Button

@@ -8,9 +8,9 @@ import {
   type TraineePay,
 } from '@wirehand/core';
 import { type ReactElement, useState } from 'react';
-import { FlatList } from 'react-native';
 import { usePayrollWeek } from '../../api/payroll';
 import { useSession } from '../../api/session-context';
+import { CardList } from '../../components/ui/CardList';
 import { type Choice, ChoiceChips } from '../../components/ui/choices';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { FactBand } from '../../components/ui/facts';
@@ -18,7 +18,6 @@ import { Column } from '../../components/ui/layout';
 import { PeriodPicker } from '../../components/ui/PeriodPicker';
 import { QueryView } from '../../components/ui/QueryView';
 import { Screen } from '../../components/ui/Screen';
-import { useScrollProps } from '../../components/ui/ScrollBody';
 import type { ScreenParams } from '../../navigation/param-lists';
 import { useOpenTab } from '../../navigation/use-app-navigation';
 import { InvoiceCard } from '../invoices/InvoiceCard';
@@ -32,8 +31,7 @@ function WeekList({ week }: { week: PayrollWeek }): ReactElement {
     { value: 'invoices', label: `Invoices (${week.invoices.length})` },
   ];
   return (
-    <FlatList<TraineePay | InvoiceSummary>
-      {...useScrollProps()}
+    <CardList<TraineePay | InvoiceSummary>
       data={view === 'payouts' ? week.trainees : week.invoices}
       keyExtractor={(item) => ('traineeId' in item ? item.traineeId : item.id)}
       renderItem={({ item }) =>

@@ -1,11 +1,12 @@
 import { publicPaths } from '@wirehand/core';
 import { openBrowserAsync } from 'expo-web-browser';
 import { type ReactElement, useState } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Logo } from '../../components/Logo';
 import { AppText } from '../../components/ui/AppText';
 import { Card } from '../../components/ui/Card';
+import { FormScrollView } from '../../components/ui/FormScrollView';
 import { GradientView } from '../../components/ui/GradientView';
 import { Column, layoutStyles, Row } from '../../components/ui/layout';
 import { Touchable } from '../../components/ui/Touchable';
@@ -29,7 +30,7 @@ export function SignInScreen(): ReactElement {
   return (
     <GradientView hasCircles style={layoutStyles.fill}>
       <KeyboardAvoidingView role="main" behavior="padding" style={layoutStyles.fill}>
-        <ScrollView
+        <FormScrollView
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
             styles.content,
@@ -78,7 +79,7 @@ export function SignInScreen(): ReactElement {
               </AppText>
             </Touchable>
           </Row>
-        </ScrollView>
+        </FormScrollView>
       </KeyboardAvoidingView>
     </GradientView>
   );

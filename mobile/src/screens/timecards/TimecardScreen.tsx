@@ -97,9 +97,10 @@ function TimecardBody({ card }: { card: TimecardDetail }): ReactElement {
           leading={<Avatar name={card.traineeName} />}
           title={card.traineeName}
           detail={card.jobTitle}
-          trailing={<Pill {...TIMECARD_PILLS[card.status]} />}
           onPress={() => navigation.navigate('Job', { jobId: card.job.id })}
-        />
+        >
+          <Pill {...TIMECARD_PILLS[card.status]} />
+        </ListRow>
         <TimecardFlags card={card} />
       </Card>
       <DisputeOutcome card={card} />

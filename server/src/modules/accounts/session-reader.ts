@@ -1,8 +1,8 @@
 import { Inject, Injectable } from '@nestjs/common';
 import { getEarliestJobStart, type Session, toSiteDate, toSiteTimestamp } from '@wirehand/core';
-import { DataSource, type EntityManager } from 'typeorm';
+import { DataSource } from 'typeorm';
 import { UnauthenticatedError } from '../../platform/http/errors.ts';
-import { SETTINGS, type Settings } from '../../platform/settings.ts';
+import { type Settings, SETTINGS } from '../../platform/settings.ts';
 import { Clock } from '../../ports/clock.ts';
 import { Contractor } from './contractor.entity.ts';
 import { readPlatformSettings } from './platform-settings.entity.ts';
@@ -17,10 +17,7 @@ export class SessionReader {
     private readonly clock: Clock,
   ) {}
 
-  async readSession(
-    userId: string,
-    manager: EntityManager = this.dataSource.manager,
-  ): Promise<Session> {
+  async readSession(userId: string, manager = this.dataSource.manager): Promise<Session> {
     const user = await manager.findOneByOrFail(User, { id: userId });
     if (user.email === null) throw new UnauthenticatedError();
     const contractor = user.contractorId

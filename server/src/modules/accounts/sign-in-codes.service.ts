@@ -72,6 +72,7 @@ export class SignInCodesService {
         `Sign-in code delivery failed with code ${String((error as NodeJS.ErrnoException).code)}`,
       );
       await this.dataSource.manager.delete(SignInCode, { email });
+      await this.emailLimiter.refundAttempt(email);
       throw new ServiceUnavailableError(
         "We couldn't send the email. Check the address and try again in a minute.",
       );

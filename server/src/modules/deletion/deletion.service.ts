@@ -40,7 +40,7 @@ export class DeletionService {
 
   async getDeletionRequest(
     userId: string,
-    manager: EntityManager = this.dataSource.manager,
+    manager = this.dataSource.manager,
   ): Promise<DeletionRequest> {
     const { user, contractor, coversShop } = await this.findRequester(manager, userId);
     return {

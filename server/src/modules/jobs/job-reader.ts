@@ -26,7 +26,7 @@ import { Clock } from '../../ports/clock.ts';
 import { contractorRecords } from '../accounts/contractor.entity.ts';
 import { type AttendanceRow, selectAttendance, selectJobSummaries } from './job-queries.ts';
 import { isCancellationLate } from './job-times.ts';
-import { jobRecords, type PostedJob } from './job.entity.ts';
+import { JOB_SEARCH_TEXT_SQL, jobRecords, type PostedJob } from './job.entity.ts';
 import { TraineePreference } from './trainee-preference.entity.ts';
 
 const STATUSES_BY_FILTER: Record<JobFilter, readonly JobStatus[]> = {
@@ -58,7 +58,7 @@ export class JobReader {
       .where(getJobScope(caller))
       .andWhere({ status: In(STATUSES_BY_FILTER[filter]) });
     if (search) {
-      builder.andWhere(`concat_ws(' ', job.title, job.address, job.poNumber) ILIKE :pattern`, {
+      builder.andWhere(`${JOB_SEARCH_TEXT_SQL} ILIKE :pattern`, {
         pattern: toContainsPattern(search),
       });
     }

@@ -13,7 +13,12 @@ import { User } from '../accounts/user.entity.ts';
 export const LIVE_JOB_STATUSES_SQL = toSqlList(LIVE_JOB_STATUSES);
 const IS_LIVE = `status IN ${LIVE_JOB_STATUSES_SQL}`;
 
+/** The expression of the `jobs_search` trigram index, which only its migration can declare. */
+export const JOB_SEARCH_TEXT_SQL = `(job.title || ' ' || job.address || ' ' || job.po_number)`;
+
 @Entity('jobs')
+@Index('jobs_search', { synchronize: false })
+@Index('jobs_live_by_creation', ['createdAt', 'id'], { where: IS_LIVE })
 @Index('jobs_by_contractor', ['contractorId', 'createdAt', 'id'])
 @Index('jobs_unclosed_by_contractor', ['contractorId', 'createdAt', 'id'], {
   where: `status = 'draft' OR ${IS_LIVE}`,

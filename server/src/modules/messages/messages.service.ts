@@ -96,7 +96,12 @@ export class MessagesService {
       await advanceReadMark(manager, thread, reader, Math.min(sequence, thread.lastSequence));
       await manager.update(
         Notification,
-        { userId: reader.userId, link: appPaths.thread(threadId), readAt: IsNull() },
+        {
+          userId: reader.userId,
+          category: 'messages',
+          link: appPaths.thread(threadId),
+          readAt: IsNull(),
+        },
         { readAt: this.clock.now() },
       );
       await publishThreadEvent(manager, thread, { type: 'message.read', threadId });

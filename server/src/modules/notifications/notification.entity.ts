@@ -5,6 +5,9 @@ import { EnumColumn, InstantColumn } from '../../platform/database/columns.ts';
 @Entity('notifications')
 @Index('notifications_by_user', ['userId', 'createdAt', 'id'])
 @Index('notifications_unread', ['userId', 'createdAt', 'id'], { where: 'read_at IS NULL' })
+@Index('notifications_unread_messages', ['userId', 'link'], {
+  where: `read_at IS NULL AND category = 'messages'`,
+})
 export class Notification {
   @PrimaryGeneratedColumn('uuid') id!: string;
   @Column('uuid') userId!: string;

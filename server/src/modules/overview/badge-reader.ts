@@ -3,7 +3,7 @@ import { type BadgeCounts, getLockReason, toSiteDate } from '@wirehand/core';
 import { DataSource } from 'typeorm';
 import type { UserCaller } from '../../platform/access/caller.ts';
 import { type PreparedQuery, prepareQuery } from '../../platform/database/prepared-query.ts';
-import { toSelection } from '../../platform/database/query-helpers.ts';
+import { selectExpressions } from '../../platform/database/query-helpers.ts';
 import { Clock } from '../../ports/clock.ts';
 import { NEEDS_TRAINEES_SQL } from '../jobs/job-queries.ts';
 import { PENDING_TIMECARD_COUNT_SQL, UNPAID_INVOICES_SQL } from './home-reader.ts';
@@ -60,11 +60,11 @@ export class BadgeReader {
     private readonly clock: Clock,
   ) {
     const prepareCounts = (counts: Record<string, string>): CountQuery =>
-      prepareQuery(
-        dataSource,
-        dataSource.createQueryBuilder().fromDummy().select(toSelection(counts)),
-        ['userId', 'contractorId', 'today'],
-      );
+      prepareQuery(dataSource, selectExpressions(dataSource, counts), [
+        'userId',
+        'contractorId',
+        'today',
+      ]);
     this.queryAdminCounts = prepareCounts(ADMIN_COUNTS);
     this.queryActiveMemberCounts = prepareCounts(ACTIVE_MEMBER_COUNTS);
     this.queryLockedMemberCounts = prepareCounts(LOCKED_MEMBER_COUNTS);

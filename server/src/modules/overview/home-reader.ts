@@ -10,7 +10,7 @@ import {
 import { DataSource } from 'typeorm';
 import { toSqlList } from '../../platform/database/columns.ts';
 import { type PreparedQuery, prepareQuery } from '../../platform/database/prepared-query.ts';
-import { toSelection } from '../../platform/database/query-helpers.ts';
+import { selectExpressions, toSelection } from '../../platform/database/query-helpers.ts';
 import { Clock } from '../../ports/clock.ts';
 import { selectInvoiceSummaries } from '../invoices/invoice-reader.ts';
 import { type AttendanceRow, selectAttendance, selectJobSummaries } from '../jobs/job-queries.ts';
@@ -45,18 +45,13 @@ export class HomeReader {
     dataSource: DataSource,
     private readonly clock: Clock,
   ) {
-    const totals = dataSource
-      .createQueryBuilder()
-      .fromDummy()
-      .select(
-        toSelection<HomeTotals>({
-          hasJobs: 'EXISTS (SELECT FROM jobs WHERE contractor_id = :contractorId)',
-          liveJobCount: `(SELECT count(*) ${LIVE_JOBS_SQL})`,
-          emptySeatCount: `(SELECT coalesce(sum(trainees_needed - filled_seat_count), 0) ${LIVE_JOBS_SQL} AND end_date >= :today)`,
-          pendingTimecardCount: PENDING_TIMECARD_COUNT_SQL,
-          unpaidCents: `(SELECT coalesce(sum(total_cents), 0) ${UNPAID_INVOICES_SQL})`,
-        }),
-      );
+    const totals = selectExpressions<HomeTotals>(dataSource, {
+      hasJobs: 'EXISTS (SELECT FROM jobs WHERE contractor_id = :contractorId)',
+      liveJobCount: `(SELECT count(*) ${LIVE_JOBS_SQL})`,
+      emptySeatCount: `(SELECT coalesce(sum(trainees_needed - filled_seat_count), 0) ${LIVE_JOBS_SQL} AND end_date >= :today)`,
+      pendingTimecardCount: PENDING_TIMECARD_COUNT_SQL,
+      unpaidCents: `(SELECT coalesce(sum(total_cents), 0) ${UNPAID_INVOICES_SQL})`,
+    });
     const liveJobs = selectJobSummaries(dataSource)
       .where(`job.contractorId = :contractorId AND job.status IN ${LIVE_JOB_STATUSES_SQL}`)
       .orderBy({ 'job.createdAt': 'DESC', 'job.id': 'DESC' })

@@ -40,15 +40,15 @@ export class ActivityReader {
       .addSelect(selectColumns('assignment', ['jobId', 'status']))
       .addSelect(selectColumns('job', ['title', 'lat', 'lng', 'geofenceM']))
       .where(
-        `assignment.id IN (
+        `assignment.id = ANY (ARRAY(
           SELECT id FROM assignments WHERE ${tenantCondition} AND status IN ${toSqlList(WORKING_ASSIGNMENT_STATUSES)}
-          UNION SELECT assignment_id FROM timecards WHERE ${tenantCondition} AND work_date = :date)`,
+          UNION SELECT assignment_id FROM timecards WHERE ${tenantCondition} AND work_date = :date))`,
         { ...scope, date },
       )
       .andWhere('job.startDate <= :date');
     const page = await readPage<ActivityRow>(builder, pageInput, {
       direction: 'ASC',
-      key: { 'assignment.jobId': 'uuid', 'assignment.id': 'uuid' },
+      key: { 'assignment.id': 'uuid' },
     });
 
     const events = await this.dataSource.manager.find(ClockEvent, {

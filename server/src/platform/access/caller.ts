@@ -1,4 +1,4 @@
-import { createParamDecorator, type ExecutionContext } from '@nestjs/common';
+import { createParamDecorator } from '@nestjs/common';
 import type { ContractorStanding, Principal } from '@wirehand/core';
 import type { FastifyRequest } from 'fastify';
 import { NotFoundError } from '../http/errors.ts';
@@ -28,8 +28,7 @@ export interface AuthenticatedRequest extends FastifyRequest {
 
 /** Injects the caller that `AccessGuard` authenticated. */
 export const Caller = createParamDecorator(
-  (_data: unknown, context: ExecutionContext) =>
-    context.switchToHttp().getRequest<AuthenticatedRequest>().caller,
+  (_data: unknown, context) => context.switchToHttp().getRequest<AuthenticatedRequest>().caller,
 );
 
 /** Returns the `where` condition that limits a member to their own shop. Admins are not limited. */

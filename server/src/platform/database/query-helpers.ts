@@ -1,4 +1,4 @@
-import type { ObjectLiteral, SelectQueryBuilder } from 'typeorm';
+import type { DataSource, ObjectLiteral, SelectQueryBuilder } from 'typeorm';
 
 /** Converts `{ alias: 'sql expression' }` into the argument of `QueryBuilder.select`. */
 export function toSelection<Row>(expressions: Record<keyof Row, string>): string[] {
@@ -31,4 +31,15 @@ export async function countUpTo(
     parameters,
   );
   return row.count;
+}
+
+/** Starts a query that returns one row of scalar subqueries. */
+export function selectExpressions<Row>(
+  dataSource: DataSource,
+  expressions: Record<keyof Row, string>,
+): SelectQueryBuilder<ObjectLiteral> {
+  return dataSource
+    .createQueryBuilder()
+    .fromDummy()
+    .select(toSelection(expressions)) as SelectQueryBuilder<ObjectLiteral>;
 }

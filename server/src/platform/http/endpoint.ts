@@ -46,7 +46,7 @@ export function getDeclaredRoute(context: ExecutionContext): Route | undefined {
 }
 
 /** Injects the path parameters merged with the query or JSON body, validated by the route's schema. */
-export const Input = createParamDecorator((_data: unknown, context: ExecutionContext): object => {
+export const Input = createParamDecorator((_data: unknown, context): object => {
   const route = getDeclaredRoute(context);
   if (!route) throw new Error(`@Input() requires @Endpoint() on ${context.getHandler().name}`);
   const request = context

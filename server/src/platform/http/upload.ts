@@ -1,5 +1,5 @@
 import '@fastify/multipart';
-import { createParamDecorator, type ExecutionContext } from '@nestjs/common';
+import { createParamDecorator } from '@nestjs/common';
 import { UPLOAD_TOO_LARGE_MESSAGE } from '@wirehand/core';
 import type { FastifyRequest } from 'fastify';
 import { ApiError, InvalidInputError } from './errors.ts';
@@ -11,7 +11,7 @@ export interface UploadedFile {
 
 /** Injects the file part of a multipart body. It is read only after access has been granted. */
 export const Upload = createParamDecorator(
-  async (_data: unknown, context: ExecutionContext): Promise<UploadedFile> => {
+  async (_data: unknown, context): Promise<UploadedFile> => {
     const request = context.switchToHttp().getRequest<FastifyRequest>();
     try {
       const part = request.isMultipart() ? await request.file() : undefined;

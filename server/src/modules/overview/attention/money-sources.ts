@@ -9,7 +9,7 @@ import {
   toSiteDate,
 } from '@wirehand/core';
 import { subHours } from 'date-fns/subHours';
-import { type EntityManager, In, IsNull, LessThan, LessThanOrEqual, Not } from 'typeorm';
+import { Any, type EntityManager, IsNull, LessThan, LessThanOrEqual, Not } from 'typeorm';
 import { toSelection } from '../../../platform/database/query-helpers.ts';
 import { ATTEMPT_TIMEOUT_HOURS, PAYMENT_TERM_DAYS } from '../../invoices/billing-terms.ts';
 import { selectInvoiceSummaries } from '../../invoices/invoice-reader.ts';
@@ -58,7 +58,7 @@ async function listUnsettledPayments(manager: EntityManager, now: Date): Promise
 async function listUnpaidWeeks(manager: EntityManager, now: Date): Promise<AttentionItem[]> {
   const oldestUnbatchedCard = await manager.findOne(Timecard, {
     where: {
-      status: In(DECIDED_STATUSES),
+      status: Any([...DECIDED_STATUSES]),
       isInPayroll: false,
       workDate: LessThan(getWeekStart(toSiteDate(now))),
     },
