@@ -10,7 +10,7 @@ function toRadians(degrees: number): number {
 }
 
 /** Great-circle distance by the haversine formula. */
-export function getDistanceMeters(from: Position, to: Position): number {
+function getDistanceMeters(from: Position, to: Position): number {
   const haversine =
     Math.sin(toRadians(to.lat - from.lat) / 2) ** 2 +
     Math.cos(toRadians(from.lat)) *

@@ -20,7 +20,11 @@ export type Fixtures = { [Name in RouteName]?: RouteOutput<Name> };
 export const RECORD_ID = '00000000-0000-4000-8000-000000000001';
 const id = RECORD_ID;
 const NOW = '2027-01-06T16:00:00.000-08:00';
-const FILE = { url: '/api/file', name: 'License.pdf', contentType: 'application/pdf' };
+const FILE = {
+  url: `/api/signatures/${id}/pdf`,
+  name: 'License.pdf',
+  contentType: 'application/pdf',
+};
 
 function createPage<Item>(item: Item): Page<Item> {
   return { items: [item], nextCursor: null };

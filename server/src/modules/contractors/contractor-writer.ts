@@ -13,7 +13,7 @@ export const APPROVED_VALUES: Partial<Contractor> = {
   suspensionCause: null,
 };
 
-interface ContractorChange extends RecordChange<Contractor> {
+export interface ContractorChange extends RecordChange<Contractor> {
   ownerNotification?: NotificationContent;
   adminNotification?: Pick<NotificationContent, 'title' | 'body'>;
 }

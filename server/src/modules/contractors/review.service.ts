@@ -5,7 +5,7 @@ import type { UserCaller } from '../../platform/access/caller.ts';
 import { ConflictError } from '../../platform/http/errors.ts';
 import { Clock } from '../../ports/clock.ts';
 import { contractorRecords } from '../accounts/contractor.entity.ts';
-import { APPROVED_VALUES, ContractorWriter } from './contractor-writer.ts';
+import { APPROVED_VALUES, type ContractorChange, ContractorWriter } from './contractor-writer.ts';
 import { assertSoleLicenseHolder, isLicenseExpired } from './license-checks.ts';
 
 /** An admin's decisions on an account. */
@@ -49,24 +49,18 @@ export class ReviewService {
     admin: UserCaller,
     { contractorId, note }: ParsedInput<'requestContractorChanges'>,
   ): Promise<void> {
-    await this.dataSource.transaction(async (manager) => {
-      const contractor = await contractorRecords.lock(manager, {
-        id: contractorId,
-        deletedAt: IsNull(),
-      });
-      await this.contractorWriter.applyChange(manager, contractor, {
-        actor: admin,
-        action: 'contractor.changes_requested',
-        summary: 'Requested changes',
-        note,
-        values: { status: 'changes_requested', reviewNote: note, suspensionCause: null },
-        ownerNotification: {
-          category: 'account',
-          title: 'Your application needs changes',
-          body: note,
-          link: appPaths.home,
-        },
-      });
+    await this.applyDecision(contractorId, {
+      actor: admin,
+      action: 'contractor.changes_requested',
+      summary: 'Requested changes',
+      note,
+      values: { status: 'changes_requested', reviewNote: note, suspensionCause: null },
+      ownerNotification: {
+        category: 'account',
+        title: 'Your application needs changes',
+        body: note,
+        link: appPaths.home,
+      },
     });
   }
 
@@ -74,24 +68,28 @@ export class ReviewService {
     admin: UserCaller,
     { contractorId, note }: ParsedInput<'suspendContractor'>,
   ): Promise<void> {
-    await this.dataSource.transaction(async (manager) => {
+    await this.applyDecision(contractorId, {
+      actor: admin,
+      action: 'contractor.suspended',
+      summary: 'Suspended the account',
+      note,
+      values: { status: 'suspended', reviewNote: note, suspensionCause: 'admin' },
+      ownerNotification: {
+        category: 'account',
+        title: 'Your account is suspended',
+        body: note,
+        link: appPaths.home,
+      },
+    });
+  }
+
+  private applyDecision(contractorId: string, change: ContractorChange): Promise<void> {
+    return this.dataSource.transaction(async (manager) => {
       const contractor = await contractorRecords.lock(manager, {
         id: contractorId,
         deletedAt: IsNull(),
       });
-      await this.contractorWriter.applyChange(manager, contractor, {
-        actor: admin,
-        action: 'contractor.suspended',
-        summary: 'Suspended the account',
-        note,
-        values: { status: 'suspended', reviewNote: note, suspensionCause: 'admin' },
-        ownerNotification: {
-          category: 'account',
-          title: 'Your account is suspended',
-          body: note,
-          link: appPaths.home,
-        },
-      });
+      await this.contractorWriter.applyChange(manager, contractor, change);
     });
   }
 }

@@ -119,7 +119,7 @@ export class CorrectionsService {
         note,
       });
       // A further card of the same date bills the remainder, which may just have changed.
-      await this.retally.retallyAssignment(manager, context);
+      await this.retally.retallyAssignment(manager, context, card.workDate);
       await this.notifier.notifyMembers(manager, [
         {
           contractorId: card.contractorId,

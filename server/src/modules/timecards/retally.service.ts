@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { type DayTally, tallyPunches } from '@wirehand/core';
+import { countDaysBetween, type DayTally, tallyPunches } from '@wirehand/core';
 import { Any, DataSource, type EntityManager, IsNull, LessThanOrEqual, Or } from 'typeorm';
 import { ROW_LOCK } from '../../platform/database/query-helpers.ts';
 import { processEach } from '../../platform/sweeps/process-each.ts';
@@ -8,11 +8,19 @@ import { Clock } from '../../ports/clock.ts';
 import { Assignment } from '../jobs/assignment.entity.ts';
 import { type AssignmentContext, lockAssignment } from '../jobs/job-state.ts';
 import { toPunch } from './card-values.ts';
-import { CardWriter } from './card-writer.ts';
+import { CardWriter, type WorkDay } from './card-writer.ts';
 import { ClockEvent } from './clock-event.entity.ts';
 import { JobProgressService } from './job-progress.service.ts';
 import { publishTimecardUpdates } from './timecard-log.ts';
 import { Timecard } from './timecard.entity.ts';
+
+function isCardCurrent({ tally, events, card }: WorkDay): boolean {
+  if (!card || card.isOnClock || tally.state !== 'complete') return false;
+  return (
+    card.exactMinutes === tally.exactMinutes &&
+    events.every((event) => event.timecardId === card.id)
+  );
+}
 
 @Injectable()
 export class RetallyService {
@@ -26,8 +34,13 @@ export class RetallyService {
   /**
    * Rebuilds a locked assignment's unfrozen cards from the punches that no frozen card owns.
    * The result depends on the set of punches, not on their order of arrival.
+   * `resolvedWorkDate` is the date of a card whose hours a resolution has just changed.
    */
-  async retallyAssignment(manager: EntityManager, context: AssignmentContext): Promise<void> {
+  async retallyAssignment(
+    manager: EntityManager,
+    context: AssignmentContext,
+    resolvedWorkDate?: string,
+  ): Promise<void> {
     const assignmentId = context.assignment.id;
     const openCards = await manager.find(Timecard, {
       where: { assignmentId, isFrozen: false },
@@ -45,6 +58,11 @@ export class RetallyService {
     for (const tally of tallies) {
       const events = tally.punches.map(({ event }) => event);
       const card = openCards.find(({ workDate }) => workDate === tally.workDate);
+      const isNearResolution =
+        resolvedWorkDate !== undefined &&
+        Math.abs(countDaysBetween(resolvedWorkDate, tally.workDate)) <= 1;
+      if (!isNearResolution && isCardCurrent({ tally, events, card })) continue;
+
       const timecardId = await this.cardWriter.writeCard(manager, context, { tally, events, card });
       const movedEventIds = events
         .filter((event) => event.timecardId !== timecardId)
