@@ -35,7 +35,7 @@ async function killWhileWriting({ server, cluster }, tableName, sendRequest) {
 
 /** Kills an instance in a batch, in a charge and in an upload. Returns the charged invoice's id. */
 export async function killAtCriticalPoints(context) {
-  const { server, cluster, admin } = context;
+  const { server, admin } = context;
   const { owner, assignment, threadId } = await createWorkingShop(server);
   const weekStart = getLastWeekStart(server);
   const image = await createImageFile();

@@ -64,18 +64,18 @@ export class StripeCardProcessor implements CardProcessor {
   }
 
   async createCustomer({ contractorId, name }: NewCustomer): Promise<string> {
-    const customer = await this.send(
+    const customer = await this.awaitResponse(
       this.stripe.customers.create({ name, metadata: { contractor_id: contractorId } }),
     );
     return customer.id;
   }
 
   async deleteCustomer(customerId: string): Promise<void> {
-    await this.send(ignoreError(this.stripe.customers.del(customerId), isMissingResource));
+    await this.awaitResponse(ignoreError(this.stripe.customers.del(customerId), isMissingResource));
   }
 
   async createCardSetup(customerId: string): Promise<{ setupId: string; clientSecret: string }> {
-    const setup = await this.send(
+    const setup = await this.awaitResponse(
       this.stripe.setupIntents.create({
         customer: customerId,
         usage: 'off_session',
@@ -87,7 +87,7 @@ export class StripeCardProcessor implements CardProcessor {
   }
 
   async findSavedCard(setupId: string): Promise<SavedCard | null> {
-    const setup = await this.send(
+    const setup = await this.awaitResponse(
       ignoreError(
         this.stripe.setupIntents.retrieve(setupId, { expand: ['payment_method'] }),
         isMissingResource,
@@ -100,7 +100,7 @@ export class StripeCardProcessor implements CardProcessor {
   }
 
   async detachCard(paymentMethodId: string): Promise<void> {
-    await this.send(this.stripe.paymentMethods.detach(paymentMethodId));
+    await this.awaitResponse(this.stripe.paymentMethods.detach(paymentMethodId));
   }
 
   async createPaymentIntent({
@@ -110,7 +110,7 @@ export class StripeCardProcessor implements CardProcessor {
     amountCents,
     description,
   }: NewPaymentIntent): Promise<string> {
-    const intent = await this.send(
+    const intent = await this.awaitResponse(
       this.stripe.paymentIntents.create(
         {
           amount: amountCents,
@@ -134,7 +134,7 @@ export class StripeCardProcessor implements CardProcessor {
   }: ChargeRequest): Promise<void> {
     // The update clears `last_payment_error` and tags the intent, so that an earlier attempt's
     // decline is not mistaken for this one's when the confirmation is lost.
-    await this.send(
+    await this.awaitResponse(
       this.stripe.paymentIntents.update(
         intentId,
         { payment_method: paymentMethodId, metadata: { attempt_id: attemptId } },
@@ -146,11 +146,11 @@ export class StripeCardProcessor implements CardProcessor {
       isOffSession ? { off_session: true } : { use_stripe_sdk: true },
       { idempotencyKey: `confirm-${attemptId}` },
     );
-    await this.send(ignoreError(confirmation, isDecline));
+    await this.awaitResponse(ignoreError(confirmation, isDecline));
   }
 
   async getPaymentIntent(intentId: string): Promise<PaymentIntentState> {
-    const intent = await this.send(this.stripe.paymentIntents.retrieve(intentId));
+    const intent = await this.awaitResponse(this.stripe.paymentIntents.retrieve(intentId));
     return {
       status: toIntentStatus(intent),
       attemptId: intent.metadata.attempt_id ?? null,
@@ -161,11 +161,11 @@ export class StripeCardProcessor implements CardProcessor {
   }
 
   async cancelPaymentIntent(intentId: string): Promise<void> {
-    await this.send(this.stripe.paymentIntents.cancel(intentId));
+    await this.awaitResponse(this.stripe.paymentIntents.cancel(intentId));
   }
 
   async listSuccessfulChargeAmounts(intentId: string): Promise<number[]> {
-    const charges = await this.send(
+    const charges = await this.awaitResponse(
       this.stripe.charges.list({ payment_intent: intentId, limit: 100 }),
     );
     return charges.data
@@ -178,7 +178,7 @@ export class StripeCardProcessor implements CardProcessor {
     return data.object.object === 'payment_intent' ? data.object.id : null;
   }
 
-  private async send<Result>(request: Promise<Result>): Promise<Result> {
+  private async awaitResponse<Result>(request: Promise<Result>): Promise<Result> {
     try {
       return await request;
     } catch (error) {

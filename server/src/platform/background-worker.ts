@@ -4,7 +4,8 @@ import { type MailJobPayload, MailQueue, SEND_MAIL_TASK } from './mail/mail-queu
 import { SETTINGS, type Settings } from './settings.ts';
 import { SweepRunner } from './sweeps/sweep-runner.ts';
 
-const SWEEP_CRONTAB = '* * * * * run_sweeps ?max=1';
+// The priority puts sweeps ahead of a backlog of mail.
+const SWEEP_CRONTAB = '* * * * * run_sweeps ?max=1&priority=-1';
 
 const logger = new Logger('BackgroundWorker');
 
@@ -17,6 +18,7 @@ export const workerLogger = new WorkerLogger(() => (level: string, message: stri
 @Injectable()
 export class BackgroundWorker implements OnModuleDestroy {
   private runner: Runner | null = null;
+  private isSweeping = false;
 
   constructor(
     @Inject(SETTINGS) private readonly settings: Settings,
@@ -33,7 +35,7 @@ export class BackgroundWorker implements OnModuleDestroy {
       logger: workerLogger,
       ...(shouldScheduleSweeps ? { crontab: SWEEP_CRONTAB } : { parsedCronItems: [] }),
       taskList: {
-        run_sweeps: () => this.sweepRunner.runSweeps(),
+        run_sweeps: () => this.runSweepsUnlessRunning(),
         [SEND_MAIL_TASK]: (payload) => this.mailQueue.deliverMail(payload as MailJobPayload),
       },
     });
@@ -41,5 +43,16 @@ export class BackgroundWorker implements OnModuleDestroy {
 
   async onModuleDestroy(): Promise<void> {
     await this.runner?.stop();
+  }
+
+  /** Ticks that waited behind a slow run would occupy every worker and hold up the mail. */
+  private async runSweepsUnlessRunning(): Promise<void> {
+    if (this.isSweeping) return;
+    this.isSweeping = true;
+    try {
+      await this.sweepRunner.runSweeps();
+    } finally {
+      this.isSweeping = false;
+    }
   }
 }

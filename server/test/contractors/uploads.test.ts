@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { buffer } from 'node:stream/consumers';
 import { MAX_UPLOAD_BYTES } from '@wirehand/core';
 import { Contractor } from '@wirehand/server/modules/accounts/contractor.entity';
@@ -7,6 +8,9 @@ import PDFDocument from 'pdfkit';
 import sharp from 'sharp';
 import { expect } from 'vitest';
 import { it } from '../server-test.ts';
+
+// A file of generated noise. sharp has no HEIC encoder to make one here.
+const HEIC_FILE = new File([readFileSync(new URL('noise.heic', import.meta.url))], 'photo.heic');
 
 async function uploadLicense(server, file) {
   const {
@@ -49,6 +53,16 @@ it('stores an image upright, scaled down and without metadata', async ({ server 
   expect({ width, height, exif }).toEqual({ width: 500, height: 2000, exif: undefined });
 });
 
+it('converts HEIC to JPEG', async ({ server }) => {
+  const { download } = await uploadLicense(server, HEIC_FILE);
+
+  expect(await sharp((await download()).content).metadata()).toMatchObject({
+    format: 'jpeg',
+    width: 96,
+    height: 64,
+  });
+});
+
 it('judges the type by content instead of the file name', async ({ server }) => {
   const { download } = await uploadLicense(
     server,
@@ -71,6 +85,7 @@ it.for([
   ['an empty file', () => new File([], 'empty.pdf'), /is empty/],
   ['text named as a PDF', () => new File(['plain text'], 'license.pdf'), /isn't a JPEG/],
   ['a truncated JPEG', () => truncateFile(createImageFile({ width: 400, height: 400 })), /cut off/],
+  ['a truncated HEIC', () => truncateFile(HEIC_FILE), /cut off/],
   ['a truncated PDF', () => truncateFile(createPdfFile()), /cut off/],
   [
     'a PDF with a password',

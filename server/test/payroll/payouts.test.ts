@@ -126,3 +126,12 @@ it.for([
     expect(await listAttentionTitles(admin)).toEqual(expectedTitles);
   },
 );
+
+it('lists every week that awaits a batch in Attention', async ({ server, admin, assignment }) => {
+  for (const dayIndex of [-7, 0, 1]) await insertApprovedDay(server, assignment, dayIndex);
+
+  expect(await listAttentionTitles(admin)).toEqual([
+    'Payroll for Dec 28, 2026 – Jan 3, 2027',
+    'Payroll for Dec 21 – Dec 27, 2026',
+  ]);
+});

@@ -42,14 +42,14 @@ export async function startDevConsole(
   /** Adds a form action whose result is shown as a notice on the console page. */
   function addAction(
     url: string,
-    perform: (value: string, query: ConsoleQuery) => Promise<string> | string,
+    performAction: (value: string, query: ConsoleQuery) => Promise<string> | string,
   ): void {
     server.post<{ Body: { value: string }; Querystring: ConsoleQuery }>(
       url,
       async ({ body, query }, reply) => {
         let notice: string;
         try {
-          notice = await perform(body.value, query);
+          notice = await performAction(body.value, query);
         } catch (error) {
           notice = (error as Error).message;
         }

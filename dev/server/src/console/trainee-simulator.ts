@@ -31,7 +31,7 @@ export type TraineeAction = (typeof TRAINEE_ACTIONS)[number];
 /** About 1.1 km, past the largest fence. */
 const OUTSIDE_FENCE_DEGREES = 0.01;
 
-/** Plays the companion app. Apart from obtaining a token from an admin, it uses only the companion API. */
+/** Simulates the companion app. Apart from obtaining a token from an admin, it uses only the companion API. */
 export class TraineeSimulator {
   constructor(private readonly environment: DevEnvironment) {}
 

@@ -71,8 +71,8 @@ async function createParticipants(
   return { adminApi, missionApi: mission.api, baylineApi: bayline.api, trainees };
 }
 
-/** Plays one week, from posting its jobs on the Friday before to its last shift or `realNow`. */
-async function playWeek(
+/** Simulates one week, from posting its jobs on the Friday before to its last shift or `realNow`. */
+async function simulateWeek(
   environment: DevEnvironment,
   { adminApi, missionApi, baylineApi, trainees }: Participants,
   weekIndex: number,
@@ -158,7 +158,7 @@ export async function seedDatabase(environment: DevEnvironment): Promise<void> {
 
   const participants = await createParticipants(environment, today);
   for (let weekIndex = 0; weekIndex <= PAST_WEEK_COUNT; weekIndex++)
-    await playWeek(environment, participants, weekIndex, realNow);
+    await simulateWeek(environment, participants, weekIndex, realNow);
   await environment.advanceClock(realNow, MINUTES_PER_DAY);
   environment.clock.offsetMs = 0;
   await addCurrentWork(environment, participants, today);

@@ -30,7 +30,7 @@ export function FilePicker({ title, isImageOnly, onPick }: FilePickerProps): Rea
   const [errorMessage, setErrorMessage] = useState<string>();
   const [fraction, runUpload] = useUploadProgress();
 
-  async function pickFrom(source: FileSource): Promise<void> {
+  async function pickFromSource(source: FileSource): Promise<void> {
     setErrorMessage(undefined);
     try {
       const file = await pickFile(
@@ -63,7 +63,7 @@ export function FilePicker({ title, isImageOnly, onPick }: FilePickerProps): Rea
             variant="tinted"
             label={label}
             isDisabled={fraction !== null}
-            onPress={() => pickFrom(source)}
+            onPress={() => pickFromSource(source)}
           />
         ))}
       </Grid>

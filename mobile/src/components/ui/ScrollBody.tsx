@@ -10,7 +10,9 @@ import { useGuardedPress } from './Touchable';
 /** The props that every scrolling page shares, including pull to refresh. */
 export function useScrollProps(gap = 0): ScrollViewProps {
   const queryClient = useQueryClient();
-  const { handlePress: refresh, isBusy } = useGuardedPress(() => queryClient.invalidateQueries());
+  const { handlePress: refreshQueries, isBusy } = useGuardedPress(() =>
+    queryClient.invalidateQueries(),
+  );
   const paddingBottom = useBottomInset() + SPACING.page;
   return {
     keyboardShouldPersistTaps: 'handled',
@@ -21,7 +23,7 @@ export function useScrollProps(gap = 0): ScrollViewProps {
       layoutStyles.readableWidth,
       { padding: SPACING.page, paddingBottom, gap },
     ],
-    refreshControl: <RefreshControl refreshing={isBusy} onRefresh={refresh} />,
+    refreshControl: <RefreshControl refreshing={isBusy} onRefresh={refreshQueries} />,
   };
 }
 

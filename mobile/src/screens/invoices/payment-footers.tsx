@@ -19,7 +19,7 @@ export function PayFooter({ invoice }: { invoice: InvoiceDetail }): ReactElement
   const refreshPayment = useRefreshPayment();
   const { openCardSheet, cardSheet } = useCardSheet();
 
-  async function pay(): Promise<void> {
+  async function submitPayment(): Promise<void> {
     const result = await payInvoice({ invoiceId: invoice.id });
     if (result.authentication)
       await openCardSheet({ ...result.authentication, purpose: 'authentication' });
@@ -46,7 +46,7 @@ export function PayFooter({ invoice }: { invoice: InvoiceDetail }): ReactElement
               : `Pay ${formatMoney(invoice.totalCents)}`
           }
           requiresConnection
-          onPress={pay}
+          onPress={submitPayment}
         />
       </Grid>
       {cardSheet}

@@ -33,7 +33,7 @@ export function JobForm({ jobId, form, isPosted, onSaved }: JobFormProps): React
   const saveJob = useSaveJob();
   const { control } = form;
 
-  function saveAs(status: JobFormValues['status']): Promise<void> {
+  function saveWithStatus(status: JobFormValues['status']): Promise<void> {
     form.setValue('status', status);
     return submitForm(form, async (values) => {
       await saveJob({ ...values, jobId });
@@ -127,7 +127,7 @@ export function JobForm({ jobId, form, isPosted, onSaved }: JobFormProps): React
         />
       </ScrollBody>
       <Footer offlineAction="post">
-        <FormStatus control={control} />
+        <FormStatus control={control} repeatsLoneError />
         <AppText variant="caption" color="secondary" align="center">
           Have one certified electrician on site per trainee.
         </AppText>
@@ -137,14 +137,14 @@ export function JobForm({ jobId, form, isPosted, onSaved }: JobFormProps): React
               variant="tinted"
               label="Save draft"
               requiresConnection
-              onPress={() => saveAs('draft')}
+              onPress={() => saveWithStatus('draft')}
             />
           )}
           <Button
             label={isPosted ? 'Save changes' : 'Post Job'}
             requiresConnection
             isDisabled={!isPosted && contractor?.isPostingBlocked}
-            onPress={() => saveAs('open')}
+            onPress={() => saveWithStatus('open')}
           />
         </Grid>
       </Footer>

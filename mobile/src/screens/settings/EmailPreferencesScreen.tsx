@@ -27,7 +27,7 @@ function CategoryRow({
   const { label, icon } = CATEGORY_DETAILS[category];
   const setEmailPreference = useSetEmailPreference();
   const isOnline = useIsOnline();
-  const { handlePress: toggle, isBusy } = useGuardedPress(() =>
+  const { handlePress: toggleEmails, isBusy } = useGuardedPress(() =>
     setEmailPreference({ category, isEnabled: !isEnabled }),
   );
   const control = MANDATORY_EMAIL_CATEGORIES.includes(category) ? (
@@ -37,7 +37,7 @@ function CategoryRow({
       aria-label={label}
       value={isEnabled}
       disabled={!isOnline || isBusy}
-      onValueChange={toggle}
+      onValueChange={toggleEmails}
     />
   );
   return <ListRow icon={icon} title={label} trailing={control} />;

@@ -42,7 +42,9 @@ export function CodeForm({
   onChangeEmail: () => void;
 }): ReactElement {
   const form = useSchemaForm(routes.signInWithCode.input, { ...request, code: '' });
-  const { handlePress: submit, isBusy } = useGuardedPress(() => submitForm(form, signInWithCode));
+  const { handlePress: submitCode, isBusy } = useGuardedPress(() =>
+    submitForm(form, signInWithCode),
+  );
   return (
     <>
       <AppText role="heading" aria-level={2} variant="number" align="center">
@@ -60,10 +62,10 @@ export function CodeForm({
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus
-        onSubmitEditing={submit}
+        onSubmitEditing={submitCode}
       />
       <FormStatus control={form.control} />
-      <Button label="Verify code" isLoading={isBusy} onPress={submit} />
+      <Button label="Verify code" isLoading={isBusy} onPress={submitCode} />
       <Row wrap gap={0} justify="center">
         <Button variant="text" label="Change email" onPress={onChangeEmail} />
         <ResendButton email={request.email} />

@@ -63,7 +63,7 @@ export function CredentialsForm({
     email: initialEmail,
     password: '',
   });
-  const switchTo = (newMode: SignInMode): void => onChangeMode(newMode, form.getValues('email'));
+  const switchMode = (newMode: SignInMode): void => onChangeMode(newMode, form.getValues('email'));
 
   async function sendCode(request: CodeRequest): Promise<void> {
     await requestSignInCode(request.email);
@@ -76,7 +76,7 @@ export function CredentialsForm({
       await sendCode({ email: emailField.parse(form.getValues('email')) });
   }
 
-  const { handlePress: submit, isBusy } = useGuardedPress(() =>
+  const { handlePress: submitCredentials, isBusy } = useGuardedPress(() =>
     submitForm(form, ({ email, password }) =>
       mode === 'signIn'
         ? signInWithPassword({ email, password: password ?? '' })
@@ -104,10 +104,10 @@ export function CredentialsForm({
         hint={passwordHint}
         autoComplete={mode === 'signIn' ? 'current-password' : 'new-password'}
         returnKeyType="go"
-        onSubmitEditing={submit}
+        onSubmitEditing={submitCredentials}
       />
       <FormStatus control={form.control} />
-      <Button label={submitLabel} isLoading={isBusy} onPress={submit} />
+      <Button label={submitLabel} isLoading={isBusy} onPress={submitCredentials} />
       {mode === 'signIn' ? (
         <Column gap={4}>
           <Button
@@ -117,12 +117,12 @@ export function CredentialsForm({
             onPress={sendSignInCode}
           />
           <Row wrap gap={0} justify="center">
-            <Button variant="text" label="Forgot password?" onPress={() => switchTo('reset')} />
-            <Button variant="text" label="Sign up" onPress={() => switchTo('signUp')} />
+            <Button variant="text" label="Forgot password?" onPress={() => switchMode('reset')} />
+            <Button variant="text" label="Sign up" onPress={() => switchMode('signUp')} />
           </Row>
         </Column>
       ) : (
-        <Button variant="text" label="Back to sign in" onPress={() => switchTo('signIn')} />
+        <Button variant="text" label="Back to sign in" onPress={() => switchMode('signIn')} />
       )}
     </>
   );

@@ -96,7 +96,10 @@ function describePaymentState({ issuedAt, paidAt, settlement }: Invoice): string
 
 export function renderInvoicePdf(invoice: Invoice, jobs: InvoiceJob[]): Promise<Buffer> {
   return renderPdf(`Invoice ${formatInvoiceNumber(invoice.number)}`, (document) => {
-    document.text(`Week of ${formatWeek(invoice.weekStart)}`);
+    document
+      .font('bold')
+      .text(`${formatMoney(invoice.totalCents)} for ${formatWeek(invoice.weekStart)}`)
+      .font('regular');
     document
       .text(`Issued ${formatDate(toSiteDate(invoice.issuedAt))} · ${describePaymentState(invoice)}`)
       .moveDown();

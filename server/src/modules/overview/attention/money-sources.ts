@@ -9,7 +9,8 @@ import {
   toSiteDate,
 } from '@wirehand/core';
 import { subHours } from 'date-fns/subHours';
-import { Any, type EntityManager, IsNull, LessThan, LessThanOrEqual, Not } from 'typeorm';
+import { type EntityManager, IsNull, LessThan, LessThanOrEqual, Not } from 'typeorm';
+import { toSqlList } from '../../../platform/database/columns.ts';
 import { toSelection } from '../../../platform/database/query-helpers.ts';
 import { ATTEMPT_TIMEOUT_HOURS, PAYMENT_TERM_DAYS } from '../../invoices/billing-terms.ts';
 import { selectInvoiceSummaries } from '../../invoices/invoice-reader.ts';
@@ -55,15 +56,24 @@ async function listUnsettledPayments(manager: EntityManager, now: Date): Promise
   return invoices.map((invoice) => toInvoiceItem(invoice, 'Payment result unknown'));
 }
 
+/** Lists closed weeks with cards that no batch has covered, latest first, by one index probe each. */
+async function listUnbatchedWeeks(manager: EntityManager, now: Date): Promise<string[]> {
+  const weekStarts: string[] = [];
+  while (weekStarts.length < MAX_ITEMS_PER_SOURCE) {
+    const card = await manager
+      .createQueryBuilder(Timecard, 'card')
+      .where({ workDate: LessThan(weekStarts.at(-1) ?? getWeekStart(toSiteDate(now))) })
+      .andWhere(`card.status IN ${toSqlList(DECIDED_STATUSES)} AND NOT card.isInPayroll`)
+      .orderBy('card.workDate', 'DESC')
+      .limit(1)
+      .getOne();
+    if (!card) break;
+    weekStarts.push(getWeekStart(card.workDate));
+  }
+  return weekStarts;
+}
+
 async function listUnpaidWeeks(manager: EntityManager, now: Date): Promise<AttentionItem[]> {
-  const oldestUnbatchedCard = await manager.findOne(Timecard, {
-    where: {
-      status: Any([...DECIDED_STATUSES]),
-      isInPayroll: false,
-      workDate: LessThan(getWeekStart(toSiteDate(now))),
-    },
-    order: { workDate: 'ASC' },
-  });
   const unpaidWeeks = await manager
     .createQueryBuilder(Payout, 'payout')
     .select(toSelection({ weekStart: 'payout.weekStart', grossCents: 'sum(payout.grossCents)' }))
@@ -79,11 +89,9 @@ async function listUnpaidWeeks(manager: EntityManager, now: Date): Promise<Atten
       `${formatMoney(week.grossCents)} in payouts isn't marked as paid.`,
     ]),
   );
-  if (oldestUnbatchedCard)
-    detailsByWeek.set(
-      getWeekStart(oldestUnbatchedCard.workDate),
-      'Decided hours are waiting for a batch.',
-    );
+  for (const weekStart of await listUnbatchedWeeks(manager, now)) {
+    detailsByWeek.set(weekStart, 'Decided hours are waiting for a batch.');
+  }
   return [...detailsByWeek].map(([weekStart, detail]) => ({
     topic: 'money',
     title: `Payroll for ${formatWeek(weekStart)}`,
