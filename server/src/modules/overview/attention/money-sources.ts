@@ -41,15 +41,14 @@ async function listOverdueInvoices(manager: EntityManager, now: Date): Promise<A
 }
 
 async function listUnsettledPayments(manager: EntityManager, now: Date): Promise<AttentionItem[]> {
+  const startedBefore = subHours(now, ATTEMPT_TIMEOUT_HOURS);
   const invoices = await selectInvoiceSummaries(manager.dataSource)
     .innerJoin(
       PaymentAttempt,
       'attempt',
       `attempt.invoiceId = invoice.id AND attempt.status = 'open'`,
     )
-    .where('attempt.startedAt <= :startedBefore', {
-      startedBefore: subHours(now, ATTEMPT_TIMEOUT_HOURS),
-    })
+    .where('attempt.startedAt <= :startedBefore', { startedBefore })
     .orderBy('attempt.startedAt')
     .limit(MAX_ITEMS_PER_SOURCE)
     .getRawMany<InvoiceSummary>();
