@@ -97,6 +97,7 @@ export async function createRouteScenario(server) {
     );
   }
 
+  /** Also sets the shop's status: suspended for `lockedOwner`, approved for every other caller. */
   async function getCaller(callerName) {
     await server.manager.update(Contractor, shop.id, {
       status: callerName === 'lockedOwner' ? 'suspended' : 'approved',

@@ -37,6 +37,7 @@ it.for(['owner', 'staff', 'admin', 'lockedOwner', 'otherOwner'])(
   'delivers only the entitled events to %s on another instance',
   async (callerName, { server }) => {
     const scenario = await createRouteScenario(server);
+    const admin = await scenario.getCaller('admin');
     const { token, id: userId } = await scenario.getCaller(callerName);
     const { frameTypes } = await connectSocket((await server.startInstance()).url, token);
     const expectedTypes = Object.keys(AUDIENCES).filter((type) =>
@@ -44,7 +45,7 @@ it.for(['owner', 'staff', 'admin', 'lockedOwner', 'otherOwner'])(
     );
 
     for (const routeName of ['disputeTimecard', 'sendMessage', 'markThreadRead'])
-      await scenario.callRoute('admin', routeName);
+      await admin.api.call(routeName, scenario.createInput(routeName));
     await publishEvents(server.manager, [{ kind: 'user', userId, event: { type: 'sentinel' } }]);
 
     await expect

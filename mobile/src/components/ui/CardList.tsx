@@ -3,6 +3,9 @@ import { FlatList, type FlatListProps, StyleSheet, View } from 'react-native';
 import { SPACING } from '../../theme/tokens';
 import { useScrollProps } from './ScrollBody';
 
+/** How many screen heights of rows a virtualized list keeps mounted. */
+export const LIST_WINDOW_SIZE = 5;
+
 // A `gap` on the container would lie between the measured cells, and a scroll offset that falls
 // into one makes FlatList mount every earlier row.
 function Separator(): ReactElement {
@@ -14,7 +17,7 @@ export function CardList<Item>(props: FlatListProps<Item>): ReactElement {
   return (
     <FlatList
       {...useScrollProps()}
-      windowSize={5}
+      windowSize={LIST_WINDOW_SIZE}
       initialNumToRender={8}
       ItemSeparatorComponent={Separator}
       ListHeaderComponentStyle={styles.header}

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { type FlatListProps, View } from 'react-native';
 import type { PagesQuery } from '../../api/hook-factories';
 import { Button, type ButtonProps } from './Button';
-import { CardList } from './CardList';
+import { CardList, LIST_WINDOW_SIZE } from './CardList';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
 import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from './FloatingButton';
 import { Column } from './layout';
@@ -19,7 +19,7 @@ export function getPagingProps<Item>(
   const loadNextPage = (): Promise<unknown> => query.fetchNextPage({ cancelRefetch: false });
   return {
     data: getVisibleData(query),
-    windowSize: 7,
+    windowSize: LIST_WINDOW_SIZE,
     onEndReachedThreshold: 1.5,
     onEndReached: query.hasNextPage ? () => void loadNextPage() : undefined,
     ListFooterComponent: query.hasNextPage ? (
