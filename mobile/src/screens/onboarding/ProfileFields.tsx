@@ -85,7 +85,7 @@ export function ProfileFields({
         control={control}
         name="timeZone"
         label="Time zone"
-        hint="Invoices close at midnight on Sunday in this zone."
+        hint="Invoices are issued each Monday at 12:00 AM in this zone."
         choices={listTimeZoneChoices(shop)}
       />
     </Card>

@@ -105,21 +105,27 @@ export class CompanionPunchesService {
       return createRejection(`at: later than the server time, ${receivedAt.toISOString()}`);
     if (at < toInstant(addCalendarDays(job.startDate, -1), '00:00'))
       return createRejection(`at: more than a day before the job's start date, ${job.startDate}`);
-    if (await manager.existsBy(ClockEvent, { assignmentId, kind, at, enteredBy: IsNull() }))
-      return { result: 'duplicate' };
 
     const timecardId = await findFrozenCardOfRepeat(manager, punch);
     const location =
       lat !== null && lng !== null ? { lat, lng, ...checkFence(job, { lat, lng }) } : {};
-    await manager.insert(ClockEvent, {
-      assignmentId,
-      kind,
-      at,
-      receivedAt,
-      timecardId,
-      isSuperseded: timecardId !== null,
-      ...location,
-    });
-    return { result: 'recorded' };
+    // The index `clock_events_sent_once` turns a repeated punch into an ignored conflict.
+    const insertion = await manager
+      .createQueryBuilder()
+      .insert()
+      .into(ClockEvent)
+      .values({
+        assignmentId,
+        kind,
+        at,
+        receivedAt,
+        timecardId,
+        isSuperseded: timecardId !== null,
+        ...location,
+      })
+      .orIgnore()
+      .returning('id')
+      .execute();
+    return { result: (insertion.raw as unknown[]).length > 0 ? 'recorded' : 'duplicate' };
   }
 }
