@@ -10,12 +10,14 @@ const HEADER_CLEARANCE = 64;
 
 const styles = StyleSheet.create({
   toast: { width: '92%', maxWidth: 480, borderRadius: RADII.control, boxShadow: RAISED_SHADOW },
+  // A confirmation slides in across the header, where it would intercept a press on Back.
+  confirmation: { pointerEvents: 'none' },
 });
 
 const TOAST_CONFIG: ToastConfig = {
   good: ({ text1 = '', isVisible }) =>
     isVisible && (
-      <View style={styles.toast}>
+      <View style={[styles.toast, styles.confirmation]}>
         <Notice tone="good" message={text1} />
       </View>
     ),
